@@ -1,0 +1,5 @@
+module.exports = {
+  ...require("./jest.node.config"),
+  roots: ["<rootDir>/tests/reference"],
+  testTimeout: 180_000,
+};
