@@ -1,0 +1,6 @@
+import { Router } from "express";
+import type { RouteContext } from "../context";
+
+export function baseRoutes({ database, cache }: RouteContext): Router {
+  return Router();
+}

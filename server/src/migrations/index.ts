@@ -1,0 +1,33 @@
+import type { Sequelize } from "sequelize";
+import { SequelizeStorage, Umzug } from "umzug";
+import * as stations from "./001-stations";
+import * as places from "./002-places";
+import * as forecasts from "./003-forecasts";
+import * as alerts from "./004-alerts";
+import * as radar from "./005-radar";
+import * as bases from "./006-bases";
+
+/** In order. A released migration never changes: add another. */
+const MIGRATIONS = {
+  "001-stations": stations,
+  "002-places": places,
+  "003-forecasts": forecasts,
+  "004-alerts": alerts,
+  "005-radar": radar,
+  "006-bases": bases,
+};
+
+/** Brings the tables up to date and returns the names of the migrations that it ran. */
+export async function migrateSchema(sequelize: Sequelize): Promise<string[]> {
+  const umzug = new Umzug({
+    migrations: Object.entries(MIGRATIONS).map(([name, { up }]) => ({
+      name,
+      up: () =>
+        sequelize.transaction((transaction) => up(sequelize.getQueryInterface(), transaction)),
+    })),
+    storage: new SequelizeStorage({ sequelize }),
+    logger: undefined,
+  });
+  const ran = await umzug.up();
+  return ran.map((migration) => migration.name);
+}

@@ -1,0 +1,7 @@
+import type { Sequelize } from "sequelize";
+
+export interface PlaceModels {}
+
+export function definePlaceModels(sequelize: Sequelize): PlaceModels {
+  return {};
+}

@@ -1,0 +1,14 @@
+import { join } from "node:path";
+
+const folder = process.env.REFERENCE_DATA;
+
+export function referencePath(...parts: string[]) {
+  return join(folder ?? "", ...parts);
+}
+
+/** Tests on real published files. Without them, one skipped test says what was left out. */
+export function describeWithReferenceData(name: string, tests: () => void) {
+  if (folder) return describe(name, tests);
+  process.stderr.write(`Skipped, because REFERENCE_DATA is not set: ${name}\n`);
+  it.todo(name);
+}
