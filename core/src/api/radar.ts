@@ -9,6 +9,8 @@ export const RADAR_COLORS = {
 
 const radarFrameSchema = z.object({
   time: instantSchema,
+  /** Where the picture came from, in words for the screen. */
+  source: z.string(),
   /** A path on the server that holds {z}, {x} and {y}. */
   tileUrl: z.string(),
   nightTileUrl: z.string(),
