@@ -21,16 +21,20 @@ export function describeTimeZone(name: string, nowMs: number): TimeZone {
 }
 
 function scanZone(name: string, today: number): TimeZone {
-  const start = new Date((today - DAYS_BACK) * DAY_MS);
+  const firstMs = (today - DAYS_BACK) * DAY_MS;
+  // `tzScan` steps by months, and from the 29th to the 31st it can step over a change.
+  const start = new Date(new Date(firstMs).setUTCDate(1));
   const end = new Date((today + 1 + DAYS_AHEAD) * DAY_MS);
-  const changes = tzScan(name, { start, end }).map(({ date, offset }) => {
-    let changeMs = date.getTime();
-    while (tzOffset(name, new Date(changeMs - CHANGE_STEP_MS)) === offset) {
-      changeMs -= CHANGE_STEP_MS;
-    }
-    return offsetFrom(name, changeMs);
-  });
-  return { name, offsets: [offsetFrom(name, start.getTime()), ...changes] };
+  const changes = tzScan(name, { start, end })
+    .filter(({ date }) => date.getTime() > firstMs)
+    .map(({ date, offset }) => {
+      let changeMs = date.getTime();
+      while (tzOffset(name, new Date(changeMs - CHANGE_STEP_MS)) === offset) {
+        changeMs -= CHANGE_STEP_MS;
+      }
+      return offsetFrom(name, changeMs);
+    });
+  return { name, offsets: [offsetFrom(name, firstMs), ...changes] };
 }
 
 function offsetFrom(name: string, fromMs: number): ZoneOffset {

@@ -21,6 +21,10 @@ interface TidalYear extends Span {
   waves: Wave[];
 }
 
+export function isKnownConstituent(name: string): boolean {
+  return name in constituents;
+}
+
 export function harmonicCurve(station: Station): HarmonicCurve {
   let latest: TidalYear | undefined;
   function yearAt(timeMs: number): TidalYear {
