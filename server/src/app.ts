@@ -1,4 +1,3 @@
-import compression from "compression";
 import express, { type Express } from "express";
 import helmet from "helmet";
 import type { Logger } from "pino";
@@ -8,21 +7,34 @@ import type { Clock } from "./context";
 import type { Database } from "./database";
 import { createAnswerCache } from "./http/answerCache";
 import { answerErrors, HttpError } from "./http/errors";
+import { limitRate, limitUrlLength } from "./http/limits";
+import { logRequests } from "./http/logging";
 import { placeRoutes } from "./places/route";
 import { radarRoutes } from "./radar/route";
+import { DEFAULT_RATE_LIMIT_PER_MINUTE, type Settings } from "./settings";
 import { tideRoutes } from "./tides/route";
 import { weatherRoutes } from "./weather/route";
 
-export interface AppOptions {
+export interface AppOptions extends Partial<Pick<Settings, "trustProxy" | "rateLimitPerMinute">> {
   database: Database;
   clock: Clock;
   log: Logger;
 }
 
-export function createApp({ database, clock, log }: AppOptions): Express {
+export function createApp({
+  database,
+  clock,
+  log,
+  trustProxy = 0,
+  rateLimitPerMinute = DEFAULT_RATE_LIMIT_PER_MINUTE,
+}: AppOptions): Express {
   const context = { database, clock, cache: createAnswerCache(clock) };
   const app = express();
-  app.use(helmet(), compression());
+  app.set("trust proxy", trustProxy);
+  if (log.isLevelEnabled("debug")) app.use(logRequests(log));
+  // The data is public, and a map on any origin may draw the radar's tiles.
+  app.use(helmet({ crossOriginResourcePolicy: { policy: "cross-origin" } }));
+  app.use(limitRate(rateLimitPerMinute), limitUrlLength);
   app.use(tideRoutes(context));
   app.use(weatherRoutes(context));
   app.use(alertRoutes(context));

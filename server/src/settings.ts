@@ -5,6 +5,13 @@ export const DEFAULT_RATE_LIMIT_PER_MINUTE = 600;
 /** A refusal to start whose message is written for the operator. */
 export class SettingsError extends Error {}
 
+/** Ends a command with the refusal's message alone. Any other error is a bug and keeps its stack. */
+export function exitOnSettingsError(error: unknown): never {
+  if (!(error instanceof SettingsError)) throw error;
+  console.error(error.message);
+  process.exit(1);
+}
+
 function wholeNumber(lowest: number, highest: number): z.ZodType<number, string> {
   const error = `must be a whole number from ${lowest} to ${highest}`;
   return z

@@ -1,6 +1,8 @@
 import { HOUR_MS, SECOND_MS } from "@fairlead/core/time/durations";
 import type { RequestHandler } from "express";
 import { LRUCache } from "lru-cache";
+import { createHash } from "node:crypto";
+import { gzipSync } from "node:zlib";
 import type { z } from "zod";
 import { parseParameters } from "./query";
 
@@ -8,6 +10,8 @@ import { parseParameters } from "./query";
 export const IMPORTED_DATA_TTL_MS = 30 * SECOND_MS;
 
 const CACHE_BYTES = 32 * 1024 * 1024;
+/** Tiny answers cost more in bookkeeping than in bytes, so their number has a limit too. */
+const CACHE_ANSWERS = 20_000;
 
 export interface Answer<Body> {
   body: Body;
@@ -23,23 +27,49 @@ export interface AnswerCache {
   ): RequestHandler;
 }
 
+/** Ready to send: hashing and compressing cost more than all the rest of a request. */
+interface PackedAnswer {
+  plain: Buffer;
+  gzipped: Buffer;
+  etag: string;
+  expiresAtMs: number;
+}
+
 export function createAnswerCache(clock: () => number): AnswerCache {
-  const saved = new LRUCache<string, Answer<string>>({
+  const saved = new LRUCache<string, PackedAnswer>({
+    max: CACHE_ANSWERS,
     maxSize: CACHE_BYTES,
-    sizeCalculation: (entry, url) => entry.body.length + url.length,
+    sizeCalculation: ({ plain, gzipped }, url) => plain.length + gzipped.length + url.length,
   });
   return {
     route: (schema, answer) => async (request, response) => {
       const nowMs = clock();
-      let entry = saved.get(request.originalUrl);
-      if (!entry || entry.expiresAtMs <= nowMs) {
-        const { body, expiresAtMs } = await answer(parseParameters(schema, request.query), nowMs);
-        const hourEndMs = (Math.floor(nowMs / HOUR_MS) + 1) * HOUR_MS;
-        entry = { body: JSON.stringify(body), expiresAtMs: Math.min(expiresAtMs, hourEndMs) };
-        saved.set(request.originalUrl, entry);
+      let packed = saved.get(request.originalUrl);
+      if (!packed || packed.expiresAtMs <= nowMs) {
+        packed = pack(await answer(parseParameters(schema, request.query), nowMs), nowMs);
+        saved.set(request.originalUrl, packed);
       }
-      const maxAgeS = Math.floor((entry.expiresAtMs - nowMs) / SECOND_MS);
-      response.set("Cache-Control", `public, max-age=${maxAgeS}`).type("json").send(entry.body);
+      const maxAgeS = Math.max(0, Math.floor((packed.expiresAtMs - nowMs) / SECOND_MS));
+      const takesGzip = request.acceptsEncodings("gzip") === "gzip";
+      if (takesGzip) response.setHeader("Content-Encoding", "gzip");
+      response
+        .setHeader("Content-Type", "application/json; charset=utf-8")
+        .setHeader("Cache-Control", `public, max-age=${maxAgeS}`)
+        .setHeader("ETag", packed.etag)
+        .vary("Accept-Encoding")
+        .send(takesGzip ? packed.gzipped : packed.plain);
     },
+  };
+}
+
+function pack({ body, expiresAtMs }: Answer<unknown>, nowMs: number): PackedAnswer {
+  const plain = Buffer.from(JSON.stringify(body));
+  const hourEndMs = (Math.floor(nowMs / HOUR_MS) + 1) * HOUR_MS;
+  return {
+    plain,
+    // A copy, because zlib's result is a slice that would keep its whole 16 KB buffer alive.
+    gzipped: Buffer.from(gzipSync(plain)),
+    etag: `W/"${createHash("sha1").update(plain).digest("base64url")}"`,
+    expiresAtMs: Math.min(expiresAtMs, hourEndMs),
   };
 }

@@ -1,5 +1,6 @@
 import type { Sequelize } from "sequelize";
 import { SequelizeStorage, Umzug } from "umzug";
+import { importAlone } from "../imports";
 import * as stations from "./001-stations";
 import * as places from "./002-places";
 import * as forecasts from "./003-forecasts";
@@ -19,7 +20,17 @@ const MIGRATIONS = {
 
 /** Brings the tables up to date and returns the names of the migrations that it ran. */
 export async function migrateSchema(sequelize: Sequelize): Promise<string[]> {
-  const umzug = new Umzug({
+  const ran = await importAlone(sequelize, "schema", () => migrator(sequelize).up());
+  return ran.map((migration) => migration.name);
+}
+
+export async function hasPendingMigrations(sequelize: Sequelize): Promise<boolean> {
+  const pending = await migrator(sequelize).pending();
+  return pending.length > 0;
+}
+
+function migrator(sequelize: Sequelize): Umzug {
+  return new Umzug({
     migrations: Object.entries(MIGRATIONS).map(([name, { up }]) => ({
       name,
       up: () =>
@@ -28,6 +39,4 @@ export async function migrateSchema(sequelize: Sequelize): Promise<string[]> {
     storage: new SequelizeStorage({ sequelize }),
     logger: undefined,
   });
-  const ran = await umzug.up();
-  return ran.map((migration) => migration.name);
 }

@@ -14,6 +14,7 @@ export function loadStations({ sequelize, stations }: Database): Promise<number>
       bundled.map((station) => ({ ...station, edition })),
       { transaction, returning: false },
     );
+    await sequelize.query("ANALYZE stations", { transaction });
     return bundled.length;
   });
 }
