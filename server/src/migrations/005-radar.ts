@@ -1,3 +1,32 @@
-import type { QueryInterface, Transaction } from "sequelize";
+import { DataTypes, type QueryInterface, type Transaction } from "sequelize";
 
-export async function up(tables: QueryInterface, transaction: Transaction): Promise<void> {}
+const { BLOB, DATE, SMALLINT, TEXT } = DataTypes;
+
+export async function up(tables: QueryInterface, transaction: Transaction): Promise<void> {
+  await tables.createTable(
+    "radar_frames",
+    {
+      time: { type: DATE, primaryKey: true },
+      source: { type: TEXT, allowNull: false },
+    },
+    { transaction },
+  );
+
+  await tables.createTable(
+    "radar_tiles",
+    {
+      time: {
+        type: DATE,
+        primaryKey: true,
+        references: { model: "radar_frames", key: "time" },
+        onDelete: "CASCADE",
+      },
+      z: { type: SMALLINT, primaryKey: true },
+      x: { type: SMALLINT, primaryKey: true },
+      y: { type: SMALLINT, primaryKey: true },
+      day: { type: BLOB, allowNull: false },
+      night: { type: BLOB, allowNull: false },
+    },
+    { transaction },
+  );
+}
