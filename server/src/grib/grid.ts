@@ -66,3 +66,14 @@ export function describeGrid(file: string, keys: z.infer<typeof gridKeysSchema>)
     lonStepDeg: widthDeg / (columns - 1),
   };
 }
+
+export function isSameGrid(a: Grid, b: Grid): boolean {
+  return (
+    a.rows === b.rows &&
+    a.columns === b.columns &&
+    a.northLat === b.northLat &&
+    a.westLon === b.westLon &&
+    a.latStepDeg === b.latStepDeg &&
+    a.lonStepDeg === b.lonStepDeg
+  );
+}

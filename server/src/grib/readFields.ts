@@ -18,15 +18,15 @@ const PRINT_LAYOUT = ["-v", "-p", "totalLength:i,offsetBeforeData:i,offsetAfterD
 /** What ecCodes writes in a gap. In a field without gaps it is a value, such as a visibility. */
 const GAP = 9999;
 
-export interface UnpackedField {
-  field: GribField;
+interface UnpackedField<Field> {
+  field: Field;
   /** Rows from north to south, each from west to east. A cell without a value is NaN. */
   values: Float32Array;
 }
 
-interface Batch {
+interface Batch<Field> {
   file: string;
-  fields: GribField[];
+  fields: Field[];
   cells: number;
 }
 
@@ -36,13 +36,15 @@ interface ByteRange {
 }
 
 /** Yields the values of fields from `listFields`, in the order given, holding only a few at once. */
-export async function* readFields(fields: GribField[]): AsyncGenerator<UnpackedField> {
+export async function* readFields<Field extends GribField>(
+  fields: Field[],
+): AsyncGenerator<UnpackedField<Field>> {
   const batches = pMapIterable(inBatches(fields), unpack, { concurrency: BATCHES_AT_ONCE });
   for await (const batch of batches) yield* batch;
 }
 
-function inBatches(fields: GribField[]): Batch[] {
-  const batches: Batch[] = [];
+function inBatches<Field extends GribField>(fields: Field[]): Batch<Field>[] {
+  const batches: Batch<Field>[] = [];
   for (const field of fields) {
     const cells = field.grid.rows * field.grid.columns;
     const batch = batches.at(-1);
@@ -56,12 +58,15 @@ function inBatches(fields: GribField[]): Batch[] {
   return batches;
 }
 
-function unpack({ file, fields }: Batch): Promise<UnpackedField[]> {
+function unpack<Field extends GribField>({
+  file,
+  fields,
+}: Batch<Field>): Promise<UnpackedField<Field>[]> {
   return withScratchFile(async (output) => {
     const args = [...REPACK, ...PRINT_LAYOUT, INPUT_PATH, OUTPUT_PATH];
     const input = await readMessages(fields);
     const ranges = valueRanges(await runEcCodes({ tool: "grib_set", args, file, input, output }));
-    const unpacked: UnpackedField[] = [];
+    const unpacked: UnpackedField<Field>[] = [];
     for (const field of fields) {
       const range = ranges.splice(0, field.packed.fieldsInMessage)[field.packed.indexInMessage];
       unpacked.push({ field, values: await readValues(output, range, field) });
