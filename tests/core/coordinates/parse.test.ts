@@ -1,5 +1,5 @@
 import { parseCoordinates } from "@fairlead/core/coordinates/parse";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 const at = (lat, lon) => ({
   kind: "position",
