@@ -1,7 +1,19 @@
-import type { Sequelize } from "sequelize";
+import type { ProviderBase } from "@fairlead/core/api/bases";
+import { DataTypes, type Model, type ModelStatic, type Sequelize } from "sequelize";
 
-export interface BaseModels {}
+export interface BaseModels {
+  bases: ModelStatic<Model<ProviderBase> & ProviderBase>;
+}
 
 export function defineBaseModels(sequelize: Sequelize): BaseModels {
-  return {};
+  return {
+    bases: sequelize.define("base", {
+      id: { type: DataTypes.TEXT, primaryKey: true },
+      name: DataTypes.TEXT,
+      lat: DataTypes.DOUBLE,
+      lon: DataTypes.DOUBLE,
+      phone: DataTypes.TEXT,
+      region: DataTypes.TEXT,
+    }),
+  };
 }
