@@ -5,6 +5,7 @@ import { alertRoutes } from "./alerts/route";
 import { baseRoutes } from "./bases/route";
 import type { Clock } from "./context";
 import type { Database } from "./database";
+import { healthRoutes } from "./health/route";
 import { createAnswerCache } from "./http/answerCache";
 import { answerErrors, HttpError } from "./http/errors";
 import { limitRate, limitUrlLength } from "./http/limits";
@@ -41,6 +42,7 @@ export function createApp({
   app.use(radarRoutes(context));
   app.use(placeRoutes(context));
   app.use(baseRoutes(context));
+  app.use(healthRoutes(context));
   app.use(() => {
     throw new HttpError(404, "not_found", "There is no such route.");
   });

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { wholeNumber } from "./http/query";
 
 export const DEFAULT_RATE_LIMIT_PER_MINUTE = 600;
 
@@ -10,15 +11,6 @@ export function exitOnSettingsError(error: unknown): never {
   if (!(error instanceof SettingsError)) throw error;
   console.error(error.message);
   process.exit(1);
-}
-
-function wholeNumber(lowest: number, highest: number): z.ZodType<number, string> {
-  const error = `must be a whole number from ${lowest} to ${highest}`;
-  return z
-    .string()
-    .regex(/^\d+$/, error)
-    .transform(Number)
-    .pipe(z.number().min(lowest, error).max(highest, error));
 }
 
 const proxyAddress = z.union([

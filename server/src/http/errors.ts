@@ -42,7 +42,7 @@ function toHttpError(error: Error): HttpError {
 const OUTAGE_STATES = /^(08|53|57)/;
 
 /** As opposed to a query that PostgreSQL read and refused, which is our bug. */
-export function isDatabaseOutage(error: unknown): boolean {
+function isDatabaseOutage(error: unknown): boolean {
   if (!(error instanceof DatabaseError)) return error instanceof ConnectionError;
   const cause: Error = error.parent;
   return !(cause instanceof PostgresError) || OUTAGE_STATES.test(cause.code ?? "");

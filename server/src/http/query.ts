@@ -7,9 +7,18 @@ function degrees(limit: number): z.ZodType<number, string> {
   const error = `must be one number from -${limit} to ${limit}`;
   return z
     .string(error)
-    .regex(/^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i, error)
+    .regex(/^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i, error)
     .transform(Number)
     .pipe(z.number(error).min(-limit, error).max(limit, error));
+}
+
+export function wholeNumber(lowest: number, highest: number): z.ZodType<number, string> {
+  const error = `must be a whole number from ${lowest} to ${highest}`;
+  return z
+    .string()
+    .regex(/^\d+$/, error)
+    .transform(Number)
+    .pipe(z.number(error).min(lowest, error).max(highest, error));
 }
 
 export const positionQuery = z.object({ lat: degrees(90), lon: degrees(180) });
