@@ -5,6 +5,9 @@ import type { Station } from "../api/tides";
 import { HOUR_MS, isWithin, type Span } from "../time/durations";
 import { NODE_FACTORS, RADIANS_PER_DEG } from "./nodeFactors";
 
+// Looked up once: in the loops below, finding a global costs more than the arithmetic.
+const { cos, sin } = Math;
+
 export interface HarmonicCurve {
   heightAt: (timeMs: number) => number;
   isRisingAt: (timeMs: number) => boolean;
@@ -40,7 +43,7 @@ export function harmonicCurve(station: Station): HarmonicCurve {
       const elapsedMs = timeMs - startMs;
       let heightM = station.datumOffsetM;
       for (const { amplitude, radiansPerMs, startRadians } of waves) {
-        heightM += amplitude * Math.cos(radiansPerMs * elapsedMs + startRadians);
+        heightM += amplitude * cos(radiansPerMs * elapsedMs + startRadians);
       }
       return heightM;
     },
@@ -49,7 +52,7 @@ export function harmonicCurve(station: Station): HarmonicCurve {
       const elapsedMs = timeMs - startMs;
       let slope = 0;
       for (const { amplitude, radiansPerMs, startRadians } of waves) {
-        slope -= amplitude * radiansPerMs * Math.sin(radiansPerMs * elapsedMs + startRadians);
+        slope -= amplitude * radiansPerMs * sin(radiansPerMs * elapsedMs + startRadians);
       }
       return slope > 0;
     },

@@ -1,9 +1,14 @@
+import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
 const folder = process.env.REFERENCE_DATA;
 
 export function referencePath(...parts: string[]) {
   return join(folder ?? "", ...parts);
+}
+
+export function readReferenceJson(...parts: string[]) {
+  return JSON.parse(readFileSync(referencePath(...parts), "utf8"));
 }
 
 /** Tests on real published files. Without them, one skipped test says what was left out. */
