@@ -16,7 +16,8 @@ export function setUpServer(startIso: string, { keepData = false } = {}) {
   const reported: string[] = [];
   let nowMs = Date.parse(startIso);
   const clock = () => nowMs;
-  const newApp = () => createApp({ database, clock, log: pino({ level: "error" }) });
+  const newApp = (options = {}) =>
+    createApp({ database, clock, log: pino({ level: "error" }), ...options });
   let app: ReturnType<typeof newApp>;
 
   beforeAll(async () => {
@@ -45,6 +46,11 @@ export function setUpServer(startIso: string, { keepData = false } = {}) {
     reported,
     importContext: { database, clock, report: (line: string) => void reported.push(line) },
     get: (path: string) => request(app).get(path),
+    /** Another app, with some of `createApp`'s options changed. */
+    appWith: (options: object) => {
+      const other = newApp(options);
+      return { get: (path: string) => request(other).get(path) };
+    },
     setTime: (iso: string) => {
       nowMs = Date.parse(iso);
     },
