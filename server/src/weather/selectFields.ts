@@ -28,11 +28,13 @@ export function selectFields(fields: GribField[], variable: Variable): SelectedF
     ...matches.filter((field) => field.template === AT_AN_INSTANT),
     ...matches.filter((field) => field.isOverPeriod && field.statistic === variable.statistic),
   ];
-  const byTime = new Map<number, SelectedField>();
+  const best = new Map<string, SelectedField>();
   for (const field of bestFirst) {
-    if (!byTime.has(field.validAtMs)) byTime.set(field.validAtMs, field);
+    // A field of another run or grid is no duplicate: it stays, so that the mix is refused.
+    const key = JSON.stringify([field.validAtMs, field.issuedAtMs, field.center, field.grid]);
+    if (!best.has(key)) best.set(key, field);
   }
-  return [...byTime.values()];
+  return [...best.values()];
 }
 
 function hasEncoding(field: GribField, { parameter, levels, center }: Encoding): boolean {

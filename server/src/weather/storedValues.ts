@@ -25,9 +25,12 @@ const STORED_PER_UNIT: Record<VariableName, number> = {
 export function toStored(variable: VariableName, values: Float32Array): Int16Array {
   const perUnit = STORED_PER_UNIT[variable];
   const stored = new Int16Array(values.length);
+  // Looked up once: in a sandbox such as Jest's, a global costs many times the rest of the loop.
+  const { isNaN } = Number;
+  const { floor } = Math;
   for (let cell = 0; cell < values.length; cell++) {
     const value = values[cell] ?? NaN;
-    stored[cell] = Number.isNaN(value) ? NO_VALUE : Math.floor(value * perUnit + 0.5);
+    stored[cell] = isNaN(value) ? NO_VALUE : floor(value * perUnit + 0.5);
   }
   return stored;
 }
