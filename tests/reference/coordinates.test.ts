@@ -1,9 +1,8 @@
 import { parseCoordinates } from "@fairlead/core/coordinates/parse";
-import { readFileSync } from "node:fs";
-import { describeWithReferenceData, referencePath } from "./support/referenceData";
+import { describeWithReferenceData, readReferenceJson } from "./support/referenceData";
 
 describeWithReferenceData("typed coordinates", () => {
-  const cases = JSON.parse(readFileSync(referencePath("coordinates.json"), "utf8"));
+  const cases = readReferenceJson("coordinates.json");
 
   it.each(cases.filter((each) => each.expect !== "refuse"))("reads $label", (each) => {
     expect(parseCoordinates(each.input)).toEqual({
