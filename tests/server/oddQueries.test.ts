@@ -1,5 +1,5 @@
 import { errorAnswerSchema } from "@fairlead/core/api/common";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { setUpServer } from "./support/testServer";
 import { ISSUED, storeTestRun } from "./weather/runs";
 

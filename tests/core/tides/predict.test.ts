@@ -1,6 +1,6 @@
 import { predictTide } from "@fairlead/core/tides/predict";
 import { DAY_MS, MINUTE_MS } from "@fairlead/core/time/durations";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import stations from "../../../dev/backend/stations.json";
 import { span, utcDay } from "../support/spans";
 
