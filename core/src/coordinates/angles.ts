@@ -23,6 +23,8 @@ const SPELLINGS: [RegExp, string][] = [
   [/([nsew])\.(?!\d)/g, "$1"],
   [/\blat(?:itude)?(?:\.(?!\d))? ?[:=]? ?/g, "lat "],
   [/\b(?:longitude|long|lon|lng)(?:\.(?!\d))? ?[:=]? ?/g, "lon "],
+  [/([ns]) - /g, "$1, "],
+  [/^ ?(?:position|location|coordinates|gps):?|[.,;] ?$/g, ""],
 ];
 
 /** Lower case, with one spelling for each mark, letter and label. */

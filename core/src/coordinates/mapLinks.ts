@@ -1,6 +1,6 @@
 import type { LatLon } from "../geo";
 
-const LINK = /\b(?:https?:\/\/|geo:)\S+/gi;
+const LINK = /\b(?:https?:\/\/|www\.|maps\.|geo:)\S+/gi;
 
 const DEGREES = String.raw`(-?\d+(?:\.\d+)?)`;
 const PAIR = String.raw`${DEGREES}(?:,|%2C)(?:\+|%20)?${DEGREES}(?![\w%+]|\.\d)`;
@@ -13,6 +13,7 @@ const POSITION_PATTERNS = [
   `/maps/(?:place|search)/${PAIR}`,
   String.raw`[?&]ll=${PAIR}(?!(?:,|%2C)-?\d)`,
   `/maps/(?:place/[^/]*/)?@${PAIR}`,
+  String.raw`#map=\d+/${DEGREES}/${DEGREES}`,
   // `geo:0,0?q=Newport` is a search by name, not a position.
   String.raw`^geo:(?!0,0\?)${PAIR}`,
 ].map((pattern) => new RegExp(pattern, "i"));

@@ -35,6 +35,8 @@ describe("parseCoordinates", () => {
     "41,441; -71,3913",
     "n41.441 w71.3913",
     "41.441N71.3913W",
+    "41.441N - 71.3913W",
+    "Position: 41.441, -71.3913.",
     "71.3913W 41.441N",
     "41.441 North, 71.3913 West",
     "Lat: 41.441, Long: -71.3913",
@@ -62,6 +64,8 @@ describe("parseCoordinates", () => {
     "https://maps.apple.com/?ll=41.441%2C-71.3913&z=12",
     "https://www.google.com/maps/@41.441,-71.3913,15z",
     "https://www.google.com/maps/search/?api=1&query=41.441%2C+-71.3913",
+    "https://www.openstreetmap.org/#map=12/41.441/-71.3913",
+    "maps.google.com/?q=41.441,-71.3913",
     "Meet us here: https://maps.google.com/?q=41.441,-71.3913.",
   ])("reads the link in %j", (text) => {
     expect(parseCoordinates(text)).toEqual(OFF_NEWPORT);
