@@ -3,6 +3,7 @@ const { defineConfig } = require("eslint/config");
 
 const BASE = ["position", "theme", "ui", "storage", "api", "time"];
 const FEATURES = [
+  "addLocation",
   "alerts",
   "help",
   "home",
@@ -46,6 +47,7 @@ const MISSING_ON_HERMES = [
 module.exports = defineConfig([
   expo,
   { ignores: ["**/dist", "**/.expo", "ios", "android", "test-results"] },
+  { files: ["**/*.cjs"], languageOptions: { globals: { __dirname: "readonly" } } },
   {
     rules: {
       "import/no-restricted-paths": ["error", { zones: IMPORT_ZONES }],

@@ -1,0 +1,43 @@
+import type { LatLon } from "@fairlead/core/geo";
+import { proxy, useSnapshot } from "valtio";
+import { isStale, type NavFix } from "@/position/fix";
+import { useClock } from "@/time/clock";
+
+/** How far the phone lets the app use location. "off" is the phone's own location switch. */
+export type Access = "checking" | "unasked" | "denied" | "off" | "approximate" | "precise";
+
+interface Boat {
+  access: Access;
+  /** Whether the system would still show its permission prompt. */
+  canAsk: boolean;
+  fix: NavFix | null;
+  /** The fix in long strides, for requests that should not repeat with every tick. */
+  area: LatLon | null;
+}
+
+export const BOAT_AT_START: Boat = { access: "checking", canAsk: false, fix: null, area: null };
+
+/** In memory only. `gpsWatch.ts` writes it and everything else reads it. */
+export const boat = proxy<Boat>({ ...BOAT_AT_START });
+
+/** Renders again with every GPS tick, so use it in the smallest component that shows the fix. */
+export function useFix(): NavFix | null {
+  return useSnapshot(boat).fix;
+}
+
+export function useIsStale(fix: NavFix | null): boolean {
+  return useClock((nowMs) => fix !== null && isStale(fix, nowMs));
+}
+
+export function useArea(): LatLon | null {
+  return useSnapshot(boat).area;
+}
+
+export function useAccess(): Access {
+  return useSnapshot(boat).access;
+}
+
+/** No fix will come until the boater does something. */
+export function isBlocked(access: Access): boolean {
+  return access === "unasked" || access === "denied" || access === "off";
+}

@@ -1,0 +1,82 @@
+import { bearingDeg, distanceM, type LatLon } from "@fairlead/core/geo";
+import { SECOND_MS } from "@fairlead/core/time/durations";
+import { Platform } from "react-native";
+import type { GpsReading } from "@/services";
+
+const STALE_AFTER_MS = 30 * SECOND_MS;
+
+/** Slower than this is GPS noise: the speed reads 0 and there is no course. */
+const STANDING_STILL_MPS = 0.3;
+
+/** Fixes closer in time than this give a speed that is mostly position error. */
+const MIN_DERIVING_GAP_MS = 5 * SECOND_MS;
+
+/** GPS under open sky is within about 15 m. A fix much worse than that deserves a warning. */
+const WEAK_ACCURACY_M = 50;
+
+export interface NavFix extends LatLon {
+  accuracyM: number | null;
+  speedMps: number | null;
+  courseDeg: number | null;
+  /** When the GPS took it, which can be well before it arrived. */
+  timeMs: number;
+  /** The phone gave a deliberately coarse position, because only that is permitted. */
+  isApproximate: boolean;
+}
+
+type Motion = Pick<NavFix, "speedMps" | "courseDeg">;
+
+const UNKNOWN_MOTION: Motion = { speedMps: null, courseDeg: null };
+const STILL: Motion = { speedMps: 0, courseDeg: null };
+
+/**
+ * Turns what the phone reports into a fix, or null if the phone marks it invalid.
+ * `recent` holds the fixes before it, oldest first.
+ */
+export function toFix(
+  reading: GpsReading,
+  recent: NavFix[],
+  isApproximate: boolean,
+): NavFix | null {
+  const { latitude: lat, longitude: lon, accuracy: accuracyM } = reading.coords;
+  if (accuracyM !== null && accuracyM < 0) return null;
+
+  const fix = { lat, lon, accuracyM, timeMs: reading.timestamp, isApproximate, ...UNKNOWN_MOTION };
+  if (isApproximate) return fix;
+
+  const motion = reportedMotion(reading) ?? derivedMotion(fix, recent);
+  const isStill = motion.speedMps !== null && motion.speedMps < STANDING_STILL_MPS;
+  return { ...fix, ...(isStill ? STILL : motion) };
+}
+
+export function isStale(fix: Pick<NavFix, "timeMs">, nowMs: number): boolean {
+  return nowMs - fix.timeMs > STALE_AFTER_MS;
+}
+
+export function isWeak(fix: NavFix): boolean {
+  return fix.accuracyM === null || fix.accuracyM > WEAK_ACCURACY_M;
+}
+
+/** Rounded up, so that a position never sounds better than it is. */
+export function wholeMeters(accuracyM: number): number {
+  return Math.ceil(accuracyM);
+}
+
+/** iOS reports an unknown speed or course as negative. Android reports both as exactly 0. */
+function reportedMotion({ coords: { speed, heading } }: GpsReading): Motion | null {
+  if (speed === null || speed < 0) return null;
+  if (Platform.OS === "android" && speed === 0 && heading === 0) return null;
+  return { speedMps: speed, courseDeg: heading !== null && heading >= 0 ? heading : null };
+}
+
+function derivedMotion(fix: NavFix, recent: NavFix[]): Motion {
+  const earlier = recent.findLast(({ timeMs }) => fix.timeMs - timeMs >= MIN_DERIVING_GAP_MS);
+  if (!earlier || isStale(earlier, fix.timeMs)) return UNKNOWN_MOTION;
+  // A boat at speed can stay inside a wide accuracy circle, and must not read as stopped.
+  if (isWeak(fix) || isWeak(earlier)) return UNKNOWN_MOTION;
+
+  const movedM = distanceM(earlier, fix);
+  if (movedM <= Math.max(fix.accuracyM ?? 0, earlier.accuracyM ?? 0)) return STILL;
+  const elapsedS = (fix.timeMs - earlier.timeMs) / SECOND_MS;
+  return { speedMps: movedM / elapsedS, courseDeg: bearingDeg(earlier, fix) };
+}
