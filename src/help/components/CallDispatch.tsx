@@ -1,0 +1,60 @@
+import { formatPhone } from "@fairlead/core/phone";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSnapshot } from "valtio";
+import { LargeNumber } from "@/help/components/LargeNumber";
+import { deviceKind } from "@/help/deviceKind";
+import { recordHelpRequest } from "@/help/helpRequests";
+import { usePhoneLink } from "@/help/hooks/usePhoneLink";
+import { telLink } from "@/help/phoneLinks";
+import { logFailure } from "@/log";
+import { boat } from "@/position/boat";
+import { useServices } from "@/services";
+import { GAP, RADIUS } from "@/theme/metrics";
+import { Icon } from "@/ui/Icon";
+import { Tap } from "@/ui/Tap";
+import { Text } from "@/ui/Text";
+
+/** Never disabled, and never waits for a fix or the database. */
+export function CallDispatch(): ReactNode {
+  const { dispatchPhone } = useServices().config;
+  const { canCall } = useSnapshot(deviceKind);
+  const dialer = usePhoneLink();
+  const number = formatPhone(dispatchPhone);
+
+  function call(): void {
+    recordHelpRequest("call", boat.fix, Date.now()).catch(logFailure("Recording the call"));
+    dialer.open(telLink(dispatchPhone));
+  }
+
+  return (
+    <>
+      {(dialer.didNotOpen || !canCall) && (
+        <LargeNumber lead="Dial this number, or read it over VHF" phone={dispatchPhone} />
+      )}
+      <Tap tone="help" aria-label={`Call dispatch, ${number}`} onPress={call} style={styles.button}>
+        <Icon name="callSolid" size={34} color="heroInk" />
+        <View style={styles.words}>
+          <Text variant="title" color="heroInk">
+            Call dispatch
+          </Text>
+          <Text weight={600} color="heroInk" maxFontSizeMultiplier={1.15}>
+            {`${number} · 24 hours`}
+          </Text>
+        </View>
+      </Tap>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 80,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: GAP,
+    paddingHorizontal: 6,
+    borderRadius: RADIUS.card,
+  },
+  words: { flexShrink: 1 },
+});
