@@ -1,0 +1,4 @@
+import { deviceServices } from "@/device/deviceServices";
+import { start } from "@/start";
+
+start(deviceServices);

@@ -1,0 +1,2 @@
+export { AppFrame as default } from "@/shell/AppFrame";
+export { BrokenScreen as ErrorBoundary } from "@/shell/BrokenScreen";

@@ -1,0 +1,1 @@
+export { AlertsSheet as default } from "@/alerts/components/AlertsSheet";

@@ -1,0 +1,1 @@
+export { BasesScreen as default } from "@/map/components/BasesScreen";

@@ -1,0 +1,1 @@
+export { BoatScreen as default } from "@/settings/components/BoatScreen";

@@ -1,0 +1,1 @@
+export { HelpRequestsScreen as default } from "@/help/components/HelpRequestsScreen";

@@ -1,0 +1,1 @@
+export { TideLocationsSheet as default } from "@/tides/components/TideLocationsSheet";

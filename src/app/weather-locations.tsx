@@ -1,0 +1,1 @@
+export { WeatherLocationsSheet as default } from "@/weather/components/WeatherLocationsSheet";

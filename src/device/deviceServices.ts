@@ -1,0 +1,30 @@
+import { openSettings, openURL } from "expo-linking";
+import { lazy } from "react";
+import { camera } from "@/device/camera";
+import { openDatabase } from "@/device/database";
+import { handset } from "@/device/handset";
+import { photos } from "@/device/photos";
+import { compass, gps } from "@/device/sensors";
+import { shareSheet } from "@/device/shareSheet";
+import type { Services } from "@/services";
+
+export const deviceServices: Services = {
+  // A production build stops without these: see buildSettings.ts.
+  config: {
+    apiUrl: process.env.EXPO_PUBLIC_API_URL ?? "",
+    dispatchPhone: process.env.EXPO_PUBLIC_DISPATCH_PHONE ?? "",
+    dispatchSms: process.env.EXPO_PUBLIC_DISPATCH_SMS ?? "",
+  },
+  fetch: (url, options) => fetch(url, options),
+  openDatabase,
+  gps,
+  compass,
+  links: { openURL, openSettings },
+  handset,
+  camera,
+  photos,
+  share: shareSheet,
+  // Mapbox throws on import if its native half is missing, which must not take Help down.
+  MapView: lazy(() => import("@/device/mapbox/MapboxMap")),
+  push: null,
+};
