@@ -1,10 +1,12 @@
-import { QueryTypes, Sequelize } from "sequelize";
+import { readSettings, SettingsError } from "@fairlead/server/settings";
+import { BaseError, QueryTypes, Sequelize } from "sequelize";
 
 const LOCAL_ADDRESS = "postgres://postgres:postgres@localhost:5432/fairlead";
 
 /** The development database's address, or that of another database on the same server. */
 export function localDatabaseUrl(name?: string): string {
-  const url = new URL(process.env.DATABASE_URL ?? LOCAL_ADDRESS);
+  const { databaseUrl } = readSettings({ DATABASE_URL: process.env.DATABASE_URL || LOCAL_ADDRESS });
+  const url = new URL(databaseUrl);
   if (name) url.pathname = name;
   return url.href;
 }
@@ -36,6 +38,12 @@ async function onServerOf(
   const server = new Sequelize(address.href, { logging: false });
   try {
     await work(server, databaseName);
+  } catch (error) {
+    if (!(error instanceof BaseError)) throw error;
+    throw new SettingsError(
+      `Cannot use PostgreSQL at ${address.host} as "${address.username}": ${error.message || "nothing answers there"}.\n` +
+        "Start PostgreSQL, or set DATABASE_URL to postgres://USER:PASSWORD@HOST:5432/fairlead with a user who may create databases.",
+    );
   } finally {
     await server.close();
   }
