@@ -10,6 +10,7 @@ import { describeRun, hourOfRun } from "./describeRun";
 import type { NewRun } from "./model";
 import { isMilestone } from "./progress";
 import { selectFields, type SelectedField } from "./selectFields";
+import { momentAt } from "./series";
 import { storeRun } from "./store";
 import { VARIABLES, type RunKind } from "./variables";
 
@@ -44,6 +45,9 @@ async function importRun(kind: RunKind, files: string[], context: ImportContext)
     },
     context,
   );
+  if (!momentAt(inService.layout, now.getTime())) {
+    context.report(`Warning: the steps of ${nameOf(inService)} do not span the present.`);
+  }
   if (isStored) return describeStored(run);
   return inService.issuedAt > run.issuedAt
     ? `Nothing changed: ${nameOf(run)} is older than ${nameOf(inService)}, which is in service.`

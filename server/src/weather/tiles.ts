@@ -10,6 +10,9 @@ import type { VariableName } from "./variables";
 export const TILE_SIDE = 4;
 export const TILE_CELLS = TILE_SIDE * TILE_SIDE;
 
+/** Added to each difference, so that a small fall has a high byte of zero, as a small rise does. */
+const CHANGE_BIAS = 128;
+
 export interface Cell {
   row: number;
   column: number;
@@ -37,24 +40,32 @@ export function seriesStart(layout: RunLayout, variable: VariableName): number |
   return index < 0 ? null : index * layout.timesMs.length;
 }
 
-/** Weather changes little from step to step, so the differences compress well. They wrap at 16 bits. */
+/**
+ * Weather changes little from step to step, so a tile holds each value's difference from the one
+ * before, wrapping at 16 bits: all the low bytes, then all the high bytes, which are mostly zero.
+ */
 export function packTile(values: Int16Array): Buffer {
-  const changes = new Int16Array(values.length);
+  const count = values.length;
+  const bytes = Buffer.allocUnsafe(2 * count);
   let previous = 0;
-  for (let index = 0; index < values.length; index++) {
+  for (let index = 0; index < count; index++) {
     const value = values[index] ?? 0;
-    changes[index] = value - previous;
+    const change = value - previous + CHANGE_BIAS;
+    bytes[index] = change;
+    bytes[count + index] = change >> 8;
     previous = value;
   }
-  return deflateSync(changes, { level: constants.Z_BEST_SPEED });
+  return deflateSync(bytes, { strategy: constants.Z_RLE });
 }
 
 export function unpackTile(packed: Buffer): Int16Array {
   const bytes = inflateSync(packed);
-  const values = new Int16Array(bytes.buffer, bytes.byteOffset, bytes.length / 2);
+  const count = bytes.length / 2;
+  const values = new Int16Array(count);
   let value = 0;
-  for (let index = 0; index < values.length; index++) {
-    value += values[index] ?? 0;
+  for (let index = 0; index < count; index++) {
+    const change = (bytes[index] ?? 0) | ((bytes[count + index] ?? 0) << 8);
+    value = (value + change - CHANGE_BIAS) & 0xffff;
     values[index] = value;
   }
   return values;

@@ -153,6 +153,31 @@ describe("between steps", () => {
   });
 });
 
+it("sends a changeable week with every reading in under 8 KB", async () => {
+  const swinging =
+    (middle: number, swing: number) =>
+    ({ hour }) =>
+      middle + swing * Math.sin(hour / 7 + middle) * Math.cos(hour / 3 + swing);
+  const hours = Array.from({ length: 193 }, (_, hour) => hour);
+  const air = {
+    windEastKph: swinging(5, 60),
+    windNorthKph: swinging(-5, 50),
+    gustKph: swinging(70, 30),
+    tempC: swinging(15, 12),
+    surfaceTempC: swinging(14, 2),
+    pressureMb: swinging(1010, 25),
+    visKm: swinging(12, 12),
+    rainMmPerHour: swinging(6, 6),
+    landFraction: 0,
+  };
+  const waves = { waveHeightM: swinging(3, 3), wavePeriodS: swinging(9, 6) };
+  await server.store({ hours, values: air });
+  await server.store({ hours, kind: "waves", values: waves });
+  server.setTime("2026-06-02T12:00:00Z");
+  const { headers } = await server.get(`/weather?${NEWPORT}`).expect(200);
+  expect(Number(headers["content-length"])).toBeLessThan(8000);
+});
+
 it("raises a gust that is below the wind", async () => {
   await server.store({ values: { windEastKph: 25, gustKph: 21 } });
   expect((await server.current()).gustKph).toBe(25);

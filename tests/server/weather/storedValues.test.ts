@@ -1,7 +1,7 @@
 import { fromStored, toStored } from "@fairlead/server/weather/storedValues";
 import { packTile, unpackTile } from "@fairlead/server/weather/tiles";
 import { VARIABLES } from "@fairlead/server/weather/variables";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 it.each(Object.values(VARIABLES).flat())("stores the whole range of $name", ({ name, range }) => {
   const stored = toStored(name, Float32Array.from(range));
