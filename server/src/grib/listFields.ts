@@ -111,7 +111,8 @@ async function listKeys(file: string): Promise<z.infer<typeof messageKeysSchema>
   // An absolute path cannot be mistaken for an option.
   const args = ["-j", "-p", KEYS, resolve(file)];
   const printed = await runEcCodes({ tool: "grib_ls", args, file });
-  if (!printed.includes('"messages"')) {
+  // With no messages the tool succeeds, and older versions print broken JSON.
+  if (!printed.includes('"edition"')) {
     throw new ImportError(
       `${file}: it is not GRIB. It may be empty, or a web server's error page.`,
     );
