@@ -74,7 +74,7 @@ function toAlert(id: string, sentMs: number, info: CapInfo, warn: Warn): Alert {
       id,
       event: info.event,
       headline: info.headline ?? info.event,
-      severity: info.severity ?? "Unknown",
+      severity: info.severity,
       effective: toIso(effectiveMs),
       onset: info.onset === null ? null : toIso(info.onset),
       expires: toIso(endsMs),

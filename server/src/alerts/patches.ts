@@ -1,9 +1,10 @@
 import type { LatLon } from "@fairlead/core/geo";
+import { roundTo } from "@fairlead/core/numbers";
 import { bbox } from "@turf/bbox";
 import { bboxClip } from "@turf/bbox-clip";
 import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
 import { pointToPolygonDistance } from "@turf/point-to-polygon-distance";
-import type { Polygon } from "geojson";
+import type { Polygon, Position } from "geojson";
 import type { Outline } from "./outlines";
 
 /** Most harbors lie just outside the marine zone that their boats use. */
@@ -11,6 +12,9 @@ const REACH_KM = 5;
 
 /** Cutting a polygon adds edges along the cut, so every cut is made out of reach. */
 const CUT_MARGIN_KM = REACH_KM + 0.25;
+
+/** About 100 m. Surveyed coasts have a corner every few meters, which a 5 km reach cannot use. */
+const FINEST_DETAIL_DEG = 0.001;
 
 const KM_PER_DEGREE = 111.2;
 const MOST_CORNERS_PER_PATCH = 200;
@@ -33,7 +37,17 @@ export interface Patch extends Box {
 /** Cuts an outline up so that a look-up reads a few miles of its coast and not all of it. */
 export function cutIntoPatches(outline: Outline): Patch[] {
   const [west, south, east, north] = bbox(toPolygon(outline));
-  return patchesIn(withMargin({ west, south, east, north }), outline);
+  return patchesIn(withMargin({ west, south, east, north }), outline.map(thinRing));
+}
+
+function thinRing(ring: Position[]): Position[] {
+  const kept: Position[] = [];
+  for (const [index, [lon = 0, lat = 0]] of ring.entries()) {
+    const [lastLon = Infinity, lastLat = Infinity] = kept.at(-1) ?? [];
+    const hasMoved = Math.hypot(lon - lastLon, lat - lastLat) >= FINEST_DETAIL_DEG;
+    if (hasMoved || index === ring.length - 1) kept.push([roundTo(lon, 4), roundTo(lat, 4)]);
+  }
+  return kept.length >= 4 ? kept : ring;
 }
 
 function patchesIn(box: Box, outline: Outline): Patch[] {

@@ -29,13 +29,18 @@ export const messageFieldsSchema = z.object({
   status: z.enum(["Actual", "Exercise", "System", "Test", "Draft"]),
   scope: optional(z.enum(["Public", "Restricted", "Private"])),
 });
+type MessageFields = z.infer<typeof messageFieldsSchema>;
 
 /** The fields of an info block that XML and GeoJSON spell alike. */
 export const infoFieldsSchema = z.object({
   language: optionalText,
   event: requiredText,
   urgency: optionalText,
-  severity: optional(z.enum(SEVERITIES)),
+  // A misspelled severity is no reason to hide a hazard.
+  severity: optionalText.transform(
+    (text) =>
+      SEVERITIES.find((severity) => severity.toLowerCase() === text?.toLowerCase()) ?? "Unknown",
+  ),
   effective: optionalTimeMs,
   onset: optionalTimeMs,
   expires: optionalTimeMs,
@@ -43,6 +48,7 @@ export const infoFieldsSchema = z.object({
   description: optionalText,
   instruction: optionalText,
 });
+type InfoFields = z.infer<typeof infoFieldsSchema>;
 
 /** Each name with all of its values. */
 export type NamedValues = Partial<Record<string, string[]>>;
@@ -54,7 +60,7 @@ export interface CapArea {
   geocodes: NamedValues;
 }
 
-export interface CapInfo extends z.infer<typeof infoFieldsSchema> {
+export interface CapInfo extends InfoFields {
   ends: number | null;
   responseTypes: string[];
   parameters: NamedValues;
@@ -62,7 +68,7 @@ export interface CapInfo extends z.infer<typeof infoFieldsSchema> {
 }
 
 /** A Common Alerting Protocol message from either format, with times in epoch milliseconds. */
-export interface CapMessage extends z.infer<typeof messageFieldsSchema> {
+export interface CapMessage extends MessageFields {
   identifier: string;
   msgType: z.infer<typeof messageTypeSchema>;
   /** The ids of earlier messages. */
