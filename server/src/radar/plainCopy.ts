@@ -39,5 +39,5 @@ export async function makeScratchFolder({ sequelize }: Database): Promise<string
   for (const name of await readdir(tmpdir())) {
     if (name.startsWith(prefix)) await rm(join(tmpdir(), name), { recursive: true, force: true });
   }
-  return mkdtemp(join(tmpdir(), prefix));
+  return mkdtemp(join(tmpdir(), `${prefix}${process.pid}-`));
 }

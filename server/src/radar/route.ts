@@ -75,8 +75,7 @@ function serveTiles({ radarTiles }: Database): RequestHandler {
       served.get(request.path) ??
       (await radarTiles.findOne({ attributes: [palette], where }))?.[palette];
 
-    // A map in a browser loads these from another origin.
-    response.set("Cross-Origin-Resource-Policy", "cross-origin").type("png");
+    response.type("png");
     if (png) {
       served.set(request.path, png);
       response.set("Cache-Control", `public, max-age=${LOOP_MS / SECOND_MS}, immutable`).send(png);
