@@ -12,7 +12,7 @@ export const NOON = "2030-06-01T12:00:00.000Z";
 const IN_THE_BAY = { lat: 41.5, lon: -70.5 };
 
 /** Gives a test file a way to save downloads, under names that say nothing of their format. */
-export function setUpDownloads() {
+function setUpDownloads() {
   let folder: string;
   let count = 0;
   beforeAll(() => void (folder = mkdtempSync(join(tmpdir(), "fairlead-test-"))));

@@ -39,7 +39,7 @@ const geoJsonSchema = z.discriminatedUnion("type", [
   z.looseObject({ type: z.literal("Feature") }),
 ]);
 
-export interface Features<T> {
+interface Features<T> {
   items: T[];
   isCollection: boolean;
 }
