@@ -36,7 +36,7 @@ export type SqlValue = string | number | null;
 
 export interface Sql {
   execAsync(sql: string): Promise<void>;
-  runAsync(sql: string, values: SqlValue[]): Promise<{ changes: number; lastInsertRowId: number }>;
+  runAsync(sql: string, values: SqlValue[]): Promise<{ lastInsertRowId: number }>;
   getAllAsync(sql: string, values: SqlValue[]): Promise<unknown[]>;
   withTransactionAsync(work: () => Promise<void>): Promise<void>;
 }
@@ -165,6 +165,7 @@ export interface RadarOverlay {
   /** Full addresses holding {z}, {x} and {y}, one for each frame. */
   tileUrls: string[];
   shownIndex: number;
+  opacity: number;
   tileSize: number;
   maxZoom: number;
 }

@@ -10,8 +10,14 @@ import type { Projection } from "./projection";
 
 const ringsSchema = z.array(z.array(z.tuple([z.number(), z.number()])));
 
+interface Props {
+  projection: Projection;
+  /** Drawn over the land and under its outline. */
+  children: ReactNode;
+}
+
 /** It comes from the dev server, so that offline the canvas is blank, as the real map's is. */
-export function Coastline({ projection }: { projection: Projection }): ReactNode {
+export function Coastline({ projection, children }: Props): ReactNode {
   const { width, height, toPoint, toPosition } = projection;
   const services = useServices();
   const { colors } = usePalette();
@@ -30,8 +36,14 @@ export function Coastline({ projection }: { projection: Projection }): ReactNode
 
   const outline = rings.map((ring) => linePath(ring.map(([lon, lat]) => toPoint({ lat, lon }))));
   return (
-    <Svg width={width} height={height}>
-      <Path d={outline.join("")} fill={colors.land} stroke={colors.coast} strokeLinejoin="round" />
-    </Svg>
+    <>
+      <Svg width={width} height={height}>
+        <Path d={outline.join("")} fill={colors.land} />
+      </Svg>
+      {children}
+      <Svg width={width} height={height} style={{ position: "absolute" }}>
+        <Path d={outline.join("")} fill="none" stroke={colors.coast} strokeLinejoin="round" />
+      </Svg>
+    </>
   );
 }

@@ -23,7 +23,7 @@ export function RadarTiles({
   return radar.tileUrls.map((url, index) => (
     <View
       key={url}
-      style={[StyleSheet.absoluteFill, { opacity: index === radar.shownIndex ? 0.75 : 0 }]}
+      style={[StyleSheet.absoluteFill, { opacity: index === radar.shownIndex ? radar.opacity : 0 }]}
     >
       {columns.flatMap((x) =>
         rows.map((y) => {

@@ -63,8 +63,9 @@ export function SketchMap({
       >
         {size.width > 0 && (
           <View aria-hidden style={{ pointerEvents: "none" }}>
-            <Coastline projection={projection} />
-            {radar && <RadarTiles radar={radar} projection={projection} />}
+            <Coastline projection={projection}>
+              {radar && <RadarTiles radar={radar} projection={projection} />}
+            </Coastline>
             {markers.toReversed().map((marker) => (
               <MarkerMark key={marker.id} marker={marker} at={projection.toPoint(marker)} />
             ))}

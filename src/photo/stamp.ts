@@ -2,7 +2,7 @@ import { mapLink, positionText, type CoordinateFormat } from "@fairlead/core/coo
 import type { NavFix } from "@/position/fix";
 import { accuracyText, fixCaveat } from "@/position/fixWords";
 import type { TimeFormat } from "@/time/timeFormat";
-import { dotted } from "@/ui/dotted";
+import { dotted } from "@/ui/phrases";
 
 /** An app that receives a share may drop the picture or the text, so each is complete alone. */
 export interface Stamp {

@@ -34,7 +34,7 @@ function Notice({ top }: { top: number }): ReactNode {
   const { text } = useSnapshot(notice);
   if (text === null) return null;
   return (
-    <Card tone="selected" style={[styles.notice, floating, { top }]}>
+    <Card accessible role="alert" tone="selected" style={[styles.notice, floating, { top }]}>
       <Text weight={600} color="heroInk" align="center">
         {text}
       </Text>

@@ -17,7 +17,7 @@ interface Props {
 export function Chip({ tone, icon, label }: Props): ReactNode {
   const { grounds } = usePalette();
   return (
-    <Inline gap={6} style={[grounds[tone], styles.chip]}>
+    <Inline gap={4} style={[grounds[tone], styles.chip]}>
       <Icon name={icon} size={18} color={INK_ON[tone]} />
       <Text variant="label" weight={600} color={INK_ON[tone]} style={styles.label}>
         {label}
@@ -27,6 +27,12 @@ export function Chip({ tone, icon, label }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chip: { minHeight: 36, maxWidth: "100%", paddingHorizontal: 10, borderRadius: RADIUS.pill },
+  chip: {
+    minHeight: 36,
+    maxWidth: "100%",
+    paddingLeft: 7,
+    paddingRight: 9,
+    borderRadius: RADIUS.pill,
+  },
   label: { flexShrink: 1 },
 });

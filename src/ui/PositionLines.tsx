@@ -12,8 +12,8 @@ import { Text } from "@/ui/Text";
 
 // Widths in ems of Inter Bold. Its figures are all one width, so the longest line is known.
 const DIGIT_EMS = 0.646;
-const LONGITUDE_EMS: Record<CoordinateFormat, number> = { ddm: 7.7, dd: 7.2, dms: 8.1 };
-const FULL_HEMISPHERE_EMS = 1.5;
+const LONGITUDE_EMS: Record<CoordinateFormat, number> = { ddm: 7.7, dd: 7.2, dms: 8.8 };
+const FULL_HEMISPHERE_EMS = 2;
 
 interface Props {
   position: LatLon;

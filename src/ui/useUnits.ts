@@ -11,6 +11,7 @@ import {
   type Measure,
 } from "@fairlead/core/units";
 import { useSettings } from "@/storage/settings";
+import { unbroken } from "@/ui/phrases";
 
 export interface Units {
   speed(speedMps: number | null): Measure;
@@ -35,7 +36,7 @@ export function useUnits(): Units {
     distance: (meters) => measureDistance(speedUnit, meters),
     way: (from, to) => {
       const distance = spell(measureDistance(speedUnit, distanceM(from, to)));
-      return `${distance} ${compassPoint(bearingDeg(from, to))}`;
+      return unbroken(`${distance} ${compassPoint(bearingDeg(from, to))}`);
     },
   };
 }

@@ -27,10 +27,10 @@ const FIGURES: Record<CoordinateFormat, (angle: Angle) => string> = {
   },
   dd: ({ degrees, degreeDigits }) => `${padded(degrees, degreeDigits, 5)}°`,
   dms: ({ degrees, degreeDigits }) => {
-    const tenthsOfSeconds = Math.round(degrees * 36_000);
-    const whole = padded(Math.floor(tenthsOfSeconds / 36_000), degreeDigits, 0);
-    const minutes = padded(Math.floor(tenthsOfSeconds / 600) % 60, 2, 0);
-    const seconds = padded((tenthsOfSeconds % 600) / 10, 2, 1);
+    const hundredthsOfSeconds = Math.round(degrees * 360_000);
+    const whole = padded(Math.floor(hundredthsOfSeconds / 360_000), degreeDigits, 0);
+    const minutes = padded(Math.floor(hundredthsOfSeconds / 6000) % 60, 2, 0);
+    const seconds = padded((hundredthsOfSeconds % 6000) / 100, 2, 2);
     return `${whole}° ${minutes}′ ${seconds}″`;
   },
 };

@@ -8,7 +8,7 @@ import { useArea } from "@/position/boat";
 import { useSettings } from "@/storage/settings";
 import { ActionButton } from "@/ui/buttons";
 import { RowsCard } from "@/ui/Card";
-import { dotted } from "@/ui/dotted";
+import { dotted } from "@/ui/phrases";
 import { Loading } from "@/ui/EmptyState";
 import { Row } from "@/ui/Row";
 import { useUnits } from "@/ui/useUnits";

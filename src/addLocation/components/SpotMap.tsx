@@ -33,10 +33,9 @@ export function SpotMap({
 
 const styles = StyleSheet.create({
   frame: { height: 200, borderRadius: RADIUS.card, overflow: "hidden" },
-  // The foot of the map belongs to its attribution.
   hint: {
     position: "absolute",
-    top: 8,
+    bottom: 8,
     right: 8,
     paddingVertical: 4,
     paddingHorizontal: 10,

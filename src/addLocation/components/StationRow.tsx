@@ -9,7 +9,7 @@ import { RADIUS } from "@/theme/metrics";
 import { heightRangeM } from "@/tides/curveLayout";
 import { useTimeFormat } from "@/time/timeFormat";
 import { Card } from "@/ui/Card";
-import { dotted } from "@/ui/dotted";
+import { dotted } from "@/ui/phrases";
 import { Icon } from "@/ui/Icon";
 import { Row } from "@/ui/Row";
 import { Caption, Text } from "@/ui/Text";

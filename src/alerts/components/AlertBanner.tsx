@@ -5,7 +5,7 @@ import { startOf } from "@/alerts/alertRules";
 import { explainCheck } from "@/alerts/checkWords";
 import { useAlerts } from "@/alerts/useAlerts";
 import { useTimeFormat } from "@/time/timeFormat";
-import { dotted } from "@/ui/dotted";
+import { dotted } from "@/ui/phrases";
 import { Icon } from "@/ui/Icon";
 import { Row } from "@/ui/Row";
 import { Tap } from "@/ui/Tap";

@@ -4,7 +4,13 @@ import { COAST_LAYER } from "@/device/mapbox/baseStyle";
 import type { RadarOverlay } from "@/services";
 
 /** A source's address cannot change, so each frame has its own, and only one is opaque. */
-export function RadarLayers({ tileUrls, shownIndex, tileSize, maxZoom }: RadarOverlay): ReactNode {
+export function RadarLayers({
+  tileUrls,
+  shownIndex,
+  opacity,
+  tileSize,
+  maxZoom,
+}: RadarOverlay): ReactNode {
   return tileUrls.map((url, index) => (
     <RasterSource
       key={url}
@@ -17,7 +23,7 @@ export function RadarLayers({ tileUrls, shownIndex, tileSize, maxZoom }: RadarOv
         id={url}
         belowLayerID={COAST_LAYER}
         style={{
-          rasterOpacity: index === shownIndex ? 0.85 : 0,
+          rasterOpacity: index === shownIndex ? opacity : 0,
           rasterOpacityTransition: { duration: 0, delay: 0 },
           rasterFadeDuration: 0,
         }}

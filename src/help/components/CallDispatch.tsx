@@ -10,7 +10,7 @@ import { telLink } from "@/help/phoneLinks";
 import { logFailure } from "@/log";
 import { boat } from "@/position/boat";
 import { useServices } from "@/services";
-import { GAP, RADIUS } from "@/theme/metrics";
+import { GAP, RADIUS, useIsNarrow } from "@/theme/metrics";
 import { Icon } from "@/ui/Icon";
 import { Tap } from "@/ui/Tap";
 import { Text } from "@/ui/Text";
@@ -20,6 +20,7 @@ export function CallDispatch(): ReactNode {
   const { dispatchPhone } = useServices().config;
   const { canCall } = useSnapshot(deviceKind);
   const dialer = usePhoneLink();
+  const isNarrow = useIsNarrow();
   const number = formatPhone(dispatchPhone);
 
   function call(): void {
@@ -33,12 +34,17 @@ export function CallDispatch(): ReactNode {
         <LargeNumber lead="Dial this number, or read it over VHF" phone={dispatchPhone} />
       )}
       <Tap tone="help" aria-label={`Call dispatch, ${number}`} onPress={call} style={styles.button}>
-        <Icon name="callSolid" size={34} color="heroInk" />
+        <Icon name="callSolid" size={isNarrow ? 28 : 34} color="heroInk" />
         <View style={styles.words}>
           <Text variant="title" color="heroInk">
             Call dispatch
           </Text>
-          <Text weight={600} color="heroInk" maxFontSizeMultiplier={1.15}>
+          <Text
+            variant={isNarrow ? "label" : "body"}
+            weight={600}
+            color="heroInk"
+            maxFontSizeMultiplier={1.15}
+          >
             {`${number} · 24 hours`}
           </Text>
         </View>

@@ -10,6 +10,7 @@ import { useSettings } from "@/storage/settings";
 import { GAP } from "@/theme/metrics";
 import { Icon, type IconName } from "@/ui/Icon";
 import { Fill, Inline, Rule } from "@/ui/layout";
+import { unbroken } from "@/ui/phrases";
 import { Caption, Text } from "@/ui/Text";
 
 /** What dispatch will ask next. It works in knots and nautical miles, whatever the boater chose. */
@@ -44,7 +45,7 @@ function driftText({ speedMps, courseDeg }: NavFix): string | null {
   if (speedMps === 0) return "Too slow to measure";
   const speed = spell(measureSpeed("kn", speedMps));
   if (courseDeg === null) return speed;
-  return `${speed} toward ${compassPoint(courseDeg)} (${threeDigitBearing(courseDeg)} T)`;
+  return `${speed} toward ${compassPoint(courseDeg)} ${unbroken(`(${threeDigitBearing(courseDeg)} T)`)}`;
 }
 
 interface FactProps {

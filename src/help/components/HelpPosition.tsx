@@ -46,7 +46,7 @@ export function HelpPosition({ fix, width }: { fix: NavFix; width: number }): Re
           isStale={caveat !== ""}
         />
       </Tap>
-      <Inline wrap style={styles.chips}>
+      <Inline wrap gap={6} style={styles.chips}>
         {lastFix ? <Chip tone="warn" icon="clock" label={lastFix} /> : <FixAge fix={fix} />}
         <Chip
           tone={isWeak(fix) ? "warn" : "fill"}

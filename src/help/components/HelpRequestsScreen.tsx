@@ -8,6 +8,7 @@ import { useSettings } from "@/storage/settings";
 import { useTimeFormat } from "@/time/timeFormat";
 import { Deletable } from "@/ui/Deletable";
 import { Page } from "@/ui/Page";
+import { unbroken } from "@/ui/phrases";
 import { Row } from "@/ui/Row";
 import { Scroll } from "@/ui/Scroll";
 import { Footnotes } from "@/ui/sections";
@@ -47,7 +48,9 @@ function RequestRow({ request }: { request: HelpRequest }): ReactNode {
   const when = format.dateAndTime(createdMs);
   const lines = [
     when,
-    lat === null || lon === null ? "No position" : positionText({ lat, lon }, coordFormat),
+    lat === null || lon === null
+      ? "No position"
+      : unbroken(positionText({ lat, lon }, coordFormat)),
     accuracyM !== null && `Accuracy ${accuracyText(accuracyM)}`,
     isStale({ timeMs: fixedMs }, createdMs) && `Last fix ${format.past(fixedMs, createdMs)}`,
   ];

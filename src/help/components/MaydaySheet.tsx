@@ -14,6 +14,7 @@ import { ActionButton } from "@/ui/buttons";
 import { Card } from "@/ui/Card";
 import { goBack } from "@/ui/Header";
 import { Fill } from "@/ui/layout";
+import { unbroken } from "@/ui/phrases";
 import { Scroll } from "@/ui/Scroll";
 import { Sheet } from "@/ui/Sheet";
 import { Caption, Text } from "@/ui/Text";
@@ -47,7 +48,7 @@ export function MaydaySheet(): ReactNode {
             </Text>
           </View>
           <Fill>
-            <Text color="heroInk">
+            <Text variant={isNarrow ? "label" : "body"} color="heroInk">
               If the radio has a red Distress button, hold it for 5 s. Then press to talk and read
               slowly.
             </Text>
@@ -60,7 +61,7 @@ export function MaydaySheet(): ReactNode {
       <ActionButton
         kind="outlined"
         icon={isNarrow ? undefined : "call"}
-        label="No radio? Call 911"
+        label={`No radio? ${unbroken("Call 911")}`}
         onPress={callEmergency}
         style={[styles.emergency, { marginBottom: insets.bottom + GAP - 2 }]}
       />

@@ -7,7 +7,7 @@ import { TideCard, TidesMissing } from "@/home/components/TideCard";
 import { WindCard } from "@/home/components/WindCard";
 import { BESIDE_HELP_PILL, GAP, MARGIN } from "@/theme/metrics";
 import { useTidePlace } from "@/tides/hooks/useTidePlace";
-import { dotted } from "@/ui/dotted";
+import { dotted } from "@/ui/phrases";
 import { Page } from "@/ui/Page";
 import { Scroll } from "@/ui/Scroll";
 import { Footnotes } from "@/ui/sections";

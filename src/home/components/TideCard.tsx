@@ -15,7 +15,7 @@ import type { TidePlace } from "@/tides/hooks/useTidePlace";
 import { EVENT_NAMES, tideAt } from "@/tides/tideAt";
 import { useMinute } from "@/time/clock";
 import { useTimeFormat } from "@/time/timeFormat";
-import { dotted } from "@/ui/dotted";
+import { dotted } from "@/ui/phrases";
 import { Icon } from "@/ui/Icon";
 import { Fill, Inline } from "@/ui/layout";
 import { Reading } from "@/ui/Reading";

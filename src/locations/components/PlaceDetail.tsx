@@ -2,7 +2,7 @@ import { distanceM, type LatLon } from "@fairlead/core/geo";
 import { spell } from "@fairlead/core/units";
 import type { ReactNode } from "react";
 import { useFix } from "@/position/boat";
-import { dotted } from "@/ui/dotted";
+import { dotted } from "@/ui/phrases";
 import { useUnits } from "@/ui/useUnits";
 
 interface Props {

@@ -46,11 +46,11 @@ export function CompassRose({ size, children }: { size: number; children: ReactN
             stroke={colors.heroTick}
           />
           <Path
-            d={ticksPath(center, radius - 8, 14, stepsBetween(30, 330, 30))}
+            d={ticksPath(center, radius - 8, radius * 0.09, stepsBetween(30, 330, 30))}
             stroke={colors.heroInk}
             strokeWidth={2.5}
           />
-          <Path d={`M${radius} 6l10 22h-20Z`} fill={colors.heroAccent} />
+          <Path d={`M${radius} 6l10 ${radius * 0.13}h-20Z`} fill={colors.heroAccent} />
         </Svg>
         {stepsBetween(0, 330, 30).map((degrees) => (
           <Placed key={degrees} at={onCircle(center, radius * 0.7, degrees)}>
@@ -96,7 +96,12 @@ function CardLabel({ degrees, turnedDeg, scale }: LabelProps): ReactNode {
           {cardinal}
         </Text>
       ) : (
-        <Caption weight={600} color="heroInk2" allowFontScaling={false}>
+        <Caption
+          variant={scale < 0.9 ? "axis" : "label"}
+          weight={600}
+          color="heroInk2"
+          allowFontScaling={false}
+        >
           {degrees}
         </Caption>
       )}

@@ -12,6 +12,7 @@ import { useTimeFormat } from "@/time/timeFormat";
 import { Deletable } from "@/ui/Deletable";
 import { Field } from "@/ui/Field";
 import { Page } from "@/ui/Page";
+import { unbroken } from "@/ui/phrases";
 import { Row } from "@/ui/Row";
 import { Scroll } from "@/ui/Scroll";
 import { StoredRows } from "@/ui/StoredRows";
@@ -42,7 +43,7 @@ function PinRow({ pin }: { pin: Pin }): ReactNode {
   return (
     <View style={styles.pin}>
       <Deletable verb="Delete" name={`the pin of ${when}`} onDelete={() => deletePin(pin, photos)}>
-        <Row title={when} detail={positionText(pin, coordFormat)} />
+        <Row title={when} detail={unbroken(positionText(pin, coordFormat))} />
       </Deletable>
       {pin.photoUri !== null && <PinPhoto uri={photos.uriOf(pin.photoUri)} />}
       <NoteField pin={pin} label={`Note for the pin of ${when}`} />

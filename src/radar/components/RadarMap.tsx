@@ -22,6 +22,9 @@ import { Text } from "@/ui/Text";
 /** About a hundred miles across, or three hours of a squall line's travel. */
 const ZOOM = 7;
 
+/** By day the land shows through the rain. The night reds are too dim to thin. */
+const DAY_OPACITY = 0.85;
+
 export function RadarMap({ radar }: { radar: RadarAnswer }): ReactNode {
   const { frames, tileSize, maxZoom } = radar;
   const services = useServices();
@@ -39,7 +42,13 @@ export function RadarMap({ radar }: { radar: RadarAnswer }): ReactNode {
       <SafeMap
         focus={focus}
         markers={[]}
-        radar={{ tileUrls, shownIndex: playback.index, tileSize, maxZoom }}
+        radar={{
+          tileUrls,
+          shownIndex: playback.index,
+          opacity: isNight ? 1 : DAY_OPACITY,
+          tileSize,
+          maxZoom,
+        }}
         coveredBottom={controlsHeight + GAP + insets.bottom}
       />
       <TopControls>

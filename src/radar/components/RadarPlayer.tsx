@@ -10,7 +10,7 @@ import { useMinute } from "@/time/clock";
 import { agoText, useTimeFormat } from "@/time/timeFormat";
 import { IconButton } from "@/ui/buttons";
 import { Scrubber } from "@/ui/chart/Scrubber";
-import { dotted } from "@/ui/dotted";
+import { dotted } from "@/ui/phrases";
 import { Fill, Inline } from "@/ui/layout";
 import { Caption, Text } from "@/ui/Text";
 

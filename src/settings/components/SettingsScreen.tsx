@@ -6,6 +6,7 @@ import { groupedMemberNumber } from "@/help/memberNumber";
 import { pins } from "@/pins/pins";
 import { COORDINATE_EXAMPLES } from "@/settings/coordinateExamples";
 import { changeSettings, useSettings } from "@/storage/settings";
+import { useIsNarrow } from "@/theme/metrics";
 import { RowsCard } from "@/ui/Card";
 import type { IconName } from "@/ui/Icon";
 import { Page } from "@/ui/Page";
@@ -20,9 +21,7 @@ export function SettingsScreen(): ReactNode {
   const pinCount = useSnapshot(pins.state).rows.length;
   const requestCount = useSnapshot(helpRequests.state).rows.length;
   const member = groupedMemberNumber(settings.memberNumber);
-  const boat = [settings.boatName.trim(), settings.boatDescription.trim()]
-    .filter(Boolean)
-    .join(", ");
+  const boat = settings.boatName.trim() || settings.boatDescription.trim();
 
   return (
     <Page title="Settings" hasBack hasSettings={false}>
@@ -78,8 +77,9 @@ interface EntryProps {
   value?: string;
 }
 
-function Entry({ to, ...row }: EntryProps & { to: Href }): ReactNode {
-  return <Row {...row} onPress={() => router.navigate(to)} />;
+function Entry({ to, value, ...row }: EntryProps & { to: Href }): ReactNode {
+  const shown = useIsNarrow() ? { detail: value } : { value };
+  return <Row {...row} {...shown} onPress={() => router.navigate(to)} />;
 }
 
 function UnitEntry(row: EntryProps): ReactNode {

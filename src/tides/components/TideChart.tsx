@@ -5,8 +5,8 @@ import { HOUR_MS, MINUTE_MS, type Span } from "@fairlead/core/time/durations";
 import { spell } from "@fairlead/core/units";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { TEXT_MARGIN, useAppWidth } from "@/theme/metrics";
-import { TideCursor } from "@/tides/components/TideCursor";
+import { MARGIN, TEXT_MARGIN, useAppWidth } from "@/theme/metrics";
+import { TideCursorMark, TideCursorReadout } from "@/tides/components/TideCursor";
 import { CURVE_HEIGHT, TideCurve } from "@/tides/components/TideCurve";
 import { TideHeadline } from "@/tides/components/TideHeadline";
 import { heightRangeM } from "@/tides/curveLayout";
@@ -57,17 +57,18 @@ export function TideChart({ station, tide, day, nowMs }: Props): ReactNode {
 
   return (
     <ChartBand>
-      <Inline gap={14} style={styles.headline}>
+      <Inline gap={4} style={styles.headline}>
         <TideHeadline tide={tide} day={day} zone={zone} nowMs={nowMs} />
+        <TideCursorReadout cursor={cursor} tide={tide} zone={zone} />
       </Inline>
       <Scrubber label="Tide curve" onScrub={(x) => moveTo(timeOf(x))} onStep={stepAnHour}>
         <TideCurve station={station} tide={tide} day={day} nowMs={nowMs} xOf={xOf} yOf={yOf} />
-        <TideCursor cursor={cursor} tide={tide} zone={zone} xOf={xOf} yOf={yOf} />
+        <TideCursorMark cursor={cursor} tide={tide} xOf={xOf} yOf={yOf} height={CURVE_HEIGHT} />
       </Scrubber>
     </ChartBand>
   );
 }
 
 const styles = StyleSheet.create({
-  headline: { minHeight: 76, paddingHorizontal: TEXT_MARGIN },
+  headline: { minHeight: 76, paddingLeft: TEXT_MARGIN, paddingRight: MARGIN },
 });

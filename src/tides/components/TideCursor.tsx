@@ -1,11 +1,9 @@
 import type { TimeZone } from "@fairlead/core/api/timeZone";
-import { clamp } from "@fairlead/core/numbers";
 import type { Tide } from "@fairlead/core/tides/predict";
 import { spell } from "@fairlead/core/units";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { MARGIN, RADIUS, useAppWidth } from "@/theme/metrics";
-import { CURVE_HEIGHT } from "@/tides/components/TideCurve";
+import { RADIUS } from "@/theme/metrics";
 import { tideAt } from "@/tides/tideAt";
 import { useTimeFormat } from "@/time/timeFormat";
 import { Card } from "@/ui/Card";
@@ -17,55 +15,55 @@ import { Inline } from "@/ui/layout";
 import { Caption, Text } from "@/ui/Text";
 import { useUnits } from "@/ui/useUnits";
 
-const READOUT = { width: 112, height: 56 };
-
-/** The readout slides with the finger, but keeps to the right of the headline. */
-const HEADLINE_WIDTH = 262;
-
 interface Props {
   cursor: Cursor;
   tide: Tide;
-  zone: TimeZone;
-  xOf: Scale;
-  yOf: Scale;
 }
 
-/** The line under the finger, and its readout above the plot, where the finger does not hide it. */
-export function TideCursor({ cursor, tide, zone, xOf, yOf }: Props): ReactNode {
+export function TideCursorMark(
+  props: Props & { xOf: Scale; yOf: Scale; height: number },
+): ReactNode {
+  const { cursor, tide, xOf, yOf, height } = props;
   const timeMs = useCursorTime(cursor);
-  const width = useAppWidth();
+  if (timeMs === null) return null;
+  return (
+    <CursorMark
+      x={xOf(timeMs)}
+      height={height}
+      dots={[{ y: yOf(tide.heightAt(timeMs)), color: "ink" }]}
+    />
+  );
+}
+
+/** It sits above the plot, where the finger does not hide it. */
+export function TideCursorReadout({ cursor, tide, zone }: Props & { zone: TimeZone }): ReactNode {
+  const timeMs = useCursorTime(cursor);
   const units = useUnits();
   const format = useTimeFormat(zone);
   if (timeMs === null) return null;
 
   const { heightM, isRising } = tideAt(tide, timeMs);
-  const x = xOf(timeMs);
-  const left = clamp(x - READOUT.width / 2, HEADLINE_WIDTH, width - READOUT.width - MARGIN);
+  const height = spell(units.tide(heightM));
+  const time = format.time(timeMs);
   return (
-    <>
-      <CursorMark x={x} height={CURVE_HEIGHT} dots={[{ y: yOf(heightM), color: "ink" }]} />
-      <Card tone="outlined" style={[styles.readout, { left }]}>
-        <Inline gap={2}>
-          <Text variant="heading" allowFontScaling={false}>
-            {spell(units.tide(heightM))}
-          </Text>
-          <Icon name={isRising ? "up" : "down"} size={18} color="ink" />
-        </Inline>
-        <Caption allowFontScaling={false}>{format.time(timeMs)}</Caption>
-      </Card>
-    </>
+    <Card accessible aria-label={`${height} at ${time}`} tone="outlined" style={styles.readout}>
+      <Inline gap={2}>
+        <Text variant="heading" allowFontScaling={false}>
+          {height}
+        </Text>
+        <Icon name={isRising ? "up" : "down"} size={18} color="ink" />
+      </Inline>
+      <Caption allowFontScaling={false}>{time}</Caption>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
   readout: {
-    ...READOUT,
-    position: "absolute",
-    top: -READOUT.height - 10,
-    padding: 0,
+    minWidth: 100,
+    paddingVertical: 4,
+    paddingHorizontal: 6,
     alignItems: "center",
-    justifyContent: "center",
     borderRadius: RADIUS.control,
-    pointerEvents: "none",
   },
 });

@@ -3,13 +3,17 @@ import type { Tide } from "@fairlead/core/tides/predict";
 import { isWithin, type Span } from "@fairlead/core/time/durations";
 import { localDate } from "@fairlead/core/time/zone";
 import type { ReactNode } from "react";
+import { useIsNarrow } from "@/theme/metrics";
 import { TideTrend } from "@/tides/components/TideTrend";
 import { tideAt } from "@/tides/tideAt";
 import { dateText, useTimeFormat } from "@/time/timeFormat";
-import { Fill } from "@/ui/layout";
+import { Fill, Inline } from "@/ui/layout";
 import { Reading } from "@/ui/Reading";
 import { Caption, Text } from "@/ui/Text";
 import { useUnits } from "@/ui/useUnits";
+
+/** A longer figure at full size would leave no room for the cursor's readout. */
+const LONGEST_LARGE_HEIGHT = "10.2";
 
 interface Props {
   tide: Tide;
@@ -22,23 +26,39 @@ interface Props {
 export function TideHeadline({ tide, day, zone, nowMs }: Props): ReactNode {
   const units = useUnits();
   const format = useTimeFormat(zone);
+  const isNarrow = useIsNarrow();
 
   if (!isWithin(day, nowMs)) {
     return (
       <Fill>
         <Text variant="heading">{dateText(localDate(zone, day.startMs), "EEEE, MMM d")}</Text>
-        <Caption>Drag along the curve to read any time</Caption>
+        <Caption>Drag to read any time</Caption>
       </Fill>
     );
   }
   const { heightM, isRising } = tideAt(tide, nowMs);
-  return (
-    <>
-      <Reading variant="reading" measure={units.tide(heightM)} />
-      <Fill>
-        <TideTrend isRising={isRising} variant="body" color="accent" />
-        <Caption>{`Now, ${format.time(nowMs)}${format.zoneIfForeign(nowMs)}`}</Caption>
+  const height = units.tide(heightM);
+  const trend = <TideTrend isRising={isRising} variant="body" color="accent" />;
+  const time = <Caption>{`Now, ${format.time(nowMs)}${format.zoneIfForeign(nowMs)}`}</Caption>;
+
+  if (isNarrow || height.value.length > LONGEST_LARGE_HEIGHT.length) {
+    return (
+      <Fill accessible>
+        <Inline wrap>
+          <Reading variant="title" measure={height} />
+          {trend}
+        </Inline>
+        {time}
       </Fill>
-    </>
+    );
+  }
+  return (
+    <Inline accessible gap={12} style={{ flex: 1 }}>
+      <Reading variant="reading" measure={height} />
+      <Fill>
+        {trend}
+        {time}
+      </Fill>
+    </Inline>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { PlaceDetail } from "@/locations/components/PlaceDetail";
 import { useArea } from "@/position/boat";
 import type { TidePlace } from "@/tides/hooks/useTidePlace";
-import { dotted } from "@/ui/dotted";
+import { dotted } from "@/ui/phrases";
 
 const SOURCE_WORDS = { saved: "Saved", followMe: "Follow Me", nearest: "Not saved" };
 

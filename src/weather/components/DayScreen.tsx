@@ -40,13 +40,13 @@ export function DayScreen(): ReactNode {
             <OldRunWarning report={report} />
             <DayChart key={day.date} locationId={locationId} report={report} day={day} />
             <FarWavesNote report={report} />
-            <SectionTitle>{`${name}, hour by hour`}</SectionTitle>
+            <SectionTitle>Hour by hour</SectionTitle>
             <HourTable
               hours={day.hours}
               zone={report.snapshot.timeZone}
               position={report.position}
             />
-            <ForecastFooter report={report} />
+            <ForecastFooter name={name} report={report} />
           </>
         )}
       </Scroll>

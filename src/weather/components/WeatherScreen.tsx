@@ -4,7 +4,7 @@ import { AlertBanner } from "@/alerts/components/AlertBanner";
 import { LocationPicker } from "@/locations/components/LocationPicker";
 import { NothingToShow } from "@/locations/components/NothingToShow";
 import { HERE } from "@/storage/savedAnswers";
-import { dotted } from "@/ui/dotted";
+import { dotted } from "@/ui/phrases";
 import { EmptyState } from "@/ui/EmptyState";
 import { OfflineNotice } from "@/ui/OfflineNotice";
 import { Page } from "@/ui/Page";
@@ -56,7 +56,7 @@ export function WeatherScreen(): ReactNode {
         {report?.current && (
           <>
             <WeekList report={report} />
-            <ForecastFooter report={report} />
+            <ForecastFooter name={name} report={report} />
           </>
         )}
       </Scroll>

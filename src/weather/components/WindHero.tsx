@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { useIsNarrow } from "@/theme/metrics";
 import { useTimeFormat } from "@/time/timeFormat";
 import { Card } from "@/ui/Card";
-import { dotted } from "@/ui/dotted";
+import { dotted } from "@/ui/phrases";
 import { Fill, Inline } from "@/ui/layout";
 import { Reading } from "@/ui/Reading";
 import { Caption, Text } from "@/ui/Text";
@@ -23,7 +23,7 @@ export function WindHero({ report, hour }: { report: Report; hour: WeatherHour }
     hour.condition && CONDITIONS[hour.condition].name,
   );
   return (
-    <Card accessible tone="hero" style={styles.card}>
+    <Card accessible testID="wind-hero" tone="hero" style={styles.card}>
       {report.isSaved && (
         <Caption weight={600} color="heroInk2">
           {`Saved forecast for ${format.hour(Date.parse(hour.time))}`}

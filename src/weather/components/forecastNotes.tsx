@@ -33,7 +33,7 @@ export function FarWavesNote({ report }: { report: Report }): ReactNode {
   );
 }
 
-export function ForecastFooter({ report }: { report: Report }): ReactNode {
+export function ForecastFooter({ name, report }: { name: string; report: Report }): ReactNode {
   const { snapshot, days, asOf, nowMs } = report;
   const format = useTimeFormat(snapshot.timeZone);
   const lastHour = days.at(-1)?.hours.at(-1);
@@ -42,7 +42,7 @@ export function ForecastFooter({ report }: { report: Report }): ReactNode {
     <Footnotes
       lines={[
         `Source: ${snapshot.source}, issued ${format.past(Date.parse(snapshot.issuedAt), nowMs)}.`,
-        `${asOf}. Times in ${zoneName}.`,
+        `${name}. ${asOf}. Times in ${zoneName}.`,
         "Arrows point the way the wind blows.",
       ]}
     />

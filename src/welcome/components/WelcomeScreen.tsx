@@ -4,7 +4,7 @@ import { showFailure } from "@/notice";
 import { askForLocation } from "@/position/gpsWatch";
 import { useServices } from "@/services";
 import { changeSettings } from "@/storage/settings";
-import { GAP } from "@/theme/metrics";
+import { GAP, useIsNarrow } from "@/theme/metrics";
 import { ActionButton } from "@/ui/buttons";
 import { Icon, type IconName } from "@/ui/Icon";
 import { Fill } from "@/ui/layout";
@@ -53,20 +53,24 @@ interface PointProps {
 }
 
 function Point({ icon, title, children }: PointProps): ReactNode {
+  const isNarrow = useIsNarrow();
   return (
-    <View style={styles.point}>
-      <Icon name={icon} size={28} color="accent" />
+    <View style={[styles.point, !isNarrow && styles.roomy]}>
+      {!isNarrow && <Icon name={icon} size={28} color="accent" />}
       <Fill>
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant={isNarrow ? "body" : "heading"} weight={700}>
           {title}
         </Text>
-        <Text color="ink2">{children}</Text>
+        <Text variant={isNarrow ? "label" : "body"} color="ink2">
+          {children}
+        </Text>
       </Fill>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  point: { flexDirection: "row", gap: 14, paddingHorizontal: 8, paddingTop: GAP },
+  point: { flexDirection: "row", gap: 14, paddingHorizontal: 4 },
+  roomy: { paddingHorizontal: 8, paddingTop: GAP },
   actions: { gap: 10 },
 });

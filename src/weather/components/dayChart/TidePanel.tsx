@@ -4,12 +4,12 @@ import { heightIn } from "@fairlead/core/units";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSettings } from "@/storage/settings";
+import { TideCursorMark } from "@/tides/components/TideCursor";
 import { curvePoints, heightRangeM, labelBoxes, placeTurns } from "@/tides/curveLayout";
 import { tideAt } from "@/tides/tideAt";
 import { useTimeFormat } from "@/time/timeFormat";
 import { useCursorTime } from "@/ui/chart/cursor";
-import { CursorMark } from "@/ui/chart/CursorMark";
-import { gridValues, linearScale, type Scale } from "@/ui/chart/geometry";
+import { gridValues, linearScale } from "@/ui/chart/geometry";
 import { TurnDot } from "@/ui/chart/Plot";
 import { Reading } from "@/ui/Reading";
 import { Text } from "@/ui/Text";
@@ -47,7 +47,7 @@ export function TidePanel({
   );
   const overlay = (
     <>
-      <TideCursorMark timeline={timeline} tide={tide} yOf={yOf} />
+      <TideCursorMark cursor={timeline.cursor} tide={tide} xOf={xOf} yOf={yOf} height={HEIGHT} />
       {turns.map(
         ({ event, label }) =>
           label && (
@@ -96,13 +96,6 @@ function TideReadout({ timeline, tide }: { timeline: Timeline; tide: Tide }): Re
       />
     </View>
   );
-}
-
-function TideCursorMark(props: { timeline: Timeline; tide: Tide; yOf: Scale }): ReactNode {
-  const { timeline, tide, yOf } = props;
-  const timeMs = useCursorTime(timeline.cursor) ?? timeline.span.startMs;
-  const y = yOf(tide.heightAt(timeMs));
-  return <CursorMark x={timeline.xOf(timeMs)} height={HEIGHT} dots={[{ y, color: "ink" }]} />;
 }
 
 const styles = StyleSheet.create({
