@@ -77,10 +77,9 @@ export function keepAnswer<T>(
   const previous = queryClient.getQueryData<Answer<T> | null>(savedKey(request));
   const data = previous && request.merge ? request.merge(fresh, previous.data) : fresh;
   const answer = { data, fetchedAtMs, position: request.position };
-  // A read that is still under way would put the older answer back.
-  void queryClient.cancelQueries({ queryKey: savedKey(request) });
-  queryClient.setQueryData(savedKey(request), answer);
-  writeAnswer(request, answer).catch(logFailure("Saving an answer"));
+  writeAnswer(request, answer)
+    .then(() => queryClient.invalidateQueries({ queryKey: savedKey(request) }))
+    .catch(logFailure("Saving an answer"));
   return answer;
 }
 
