@@ -10,6 +10,7 @@ import {
   TILE_CELLS,
   TILE_SIDE,
   tileNumber,
+  tilesAcross,
   valuesPerCell,
 } from "./tiles";
 import type { VariableName } from "./variables";
@@ -26,7 +27,7 @@ export type RunFields = AsyncIterable<RunField> | Iterable<RunField>;
 
 /** The rows of the grid that one row of tiles covers. */
 interface Band {
-  firstRow: number;
+  tileNumbers: number[];
   rows: number;
   /** For each of a cell's values in turn, a strip of `TILE_SIDE` rows. */
   strips: Int16Array;
@@ -66,29 +67,27 @@ export function* readBands(file: FileHandle, layout: RunLayout, slots: number[])
         offset: slot * TILE_SIDE * rowBytes,
       });
     }
-    yield { firstRow, rows, strips };
+    const firstTile = tileNumber(grid, { row: firstRow, column: 0 });
+    const tileNumbers = Array.from({ length: tilesAcross(grid) }, (_, index) => firstTile + index);
+    yield { tileNumbers, rows, strips };
   }
 }
 
-/** A band's tiles, from west to east. */
-export function* cutIntoTiles(
-  { firstRow, rows, strips }: Band,
-  layout: RunLayout,
-): Generator<{ number: number; values: Int16Array }> {
+/** The values of one of a band's tiles, cell by cell. */
+export function cutTile({ rows, strips }: Band, layout: RunLayout, number: number): Int16Array {
   const { grid } = layout;
   const perCell = valuesPerCell(layout);
-  for (let firstColumn = 0; firstColumn < grid.columns; firstColumn += TILE_SIDE) {
-    const values = new Int16Array(TILE_CELLS * perCell);
-    const endColumn = Math.min(firstColumn + TILE_SIDE, grid.columns);
-    for (let row = 0; row < rows; row++) {
-      for (let column = firstColumn; column < endColumn; column++) {
-        const start = indexInTile({ row, column }) * perCell;
-        const cell = values.subarray(start, start + perCell);
-        gather(cell, strips, row * grid.columns + column, TILE_SIDE * grid.columns);
-      }
+  const values = new Int16Array(TILE_CELLS * perCell);
+  const firstColumn = (number % tilesAcross(grid)) * TILE_SIDE;
+  const endColumn = Math.min(firstColumn + TILE_SIDE, grid.columns);
+  for (let row = 0; row < rows; row++) {
+    for (let column = firstColumn; column < endColumn; column++) {
+      const start = indexInTile({ row, column }) * perCell;
+      const cell = values.subarray(start, start + perCell);
+      gather(cell, strips, row * grid.columns + column, TILE_SIDE * grid.columns);
     }
-    yield { number: tileNumber(grid, { row: firstRow, column: firstColumn }), values };
   }
+  return values;
 }
 
 function gather(target: Int16Array, source: Int16Array, first: number, stride: number): void {

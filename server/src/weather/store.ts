@@ -3,12 +3,15 @@ import type { Transaction } from "sequelize";
 import type { ImportContext } from "../context";
 import { withScratchFile } from "../grib/scratchFile";
 import { importAlone } from "../imports";
-import { cutIntoTiles, readBands, writeFields, type RunFields } from "./bands";
+import { cutTile, readBands, writeFields, type RunFields } from "./bands";
 import { carryInto, planCarryOver, type CarryOver } from "./carryOver";
 import type { NewRun, Run } from "./model";
 import { isMilestone } from "./progress";
 import { runInService } from "./runs";
 import { findTiles, packTile, TILE_SIDE, tilesAcross, unpackTile } from "./tiles";
+
+/** A statement is held in memory several times over, so it is kept to about a megabyte. */
+const TILES_PER_INSERT = 60;
 
 interface RunOffer {
   run: NewRun;
@@ -70,15 +73,18 @@ async function insertTiles(
   const bands = Math.ceil(layout.grid.rows / TILE_SIDE);
   let done = 0;
   for (const band of readBands(file, layout, slots)) {
-    const numbers = Array.from({ length: perBand }, (_, index) => done * perBand + index);
-    const oldTiles =
-      carryOver && (await findTiles(database, carryOver.from.id, numbers, transaction));
-    const rows = Array.from(cutIntoTiles(band, layout), ({ number, values }) => {
-      const oldTile = oldTiles?.get(number);
-      if (carryOver && oldTile) carryInto(values, layout, unpackTile(oldTile), carryOver);
-      return { runId, number, packed: packTile(values) };
-    });
-    await database.forecastTiles.bulkCreate(rows, { returning: false, transaction });
+    for (let first = 0; first < perBand; first += TILES_PER_INSERT) {
+      const numbers = band.tileNumbers.slice(first, first + TILES_PER_INSERT);
+      const oldTiles =
+        carryOver && (await findTiles(database, carryOver.from.id, numbers, transaction));
+      const rows = numbers.map((number) => {
+        const values = cutTile(band, layout, number);
+        const oldTile = oldTiles?.get(number);
+        if (carryOver && oldTile) carryInto(values, layout, unpackTile(oldTile), carryOver);
+        return { runId, number, packed: packTile(values) };
+      });
+      await database.forecastTiles.bulkCreate(rows, { returning: false, transaction });
+    }
     done += 1;
     if (isMilestone(done, bands)) report(`Wrote ${done * perBand} of ${bands * perBand} tiles.`);
   }
