@@ -1,16 +1,13 @@
 import { DarkTheme, Stack, ThemeProvider, type Theme } from "expo-router";
-import { useMemo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import { logFailure } from "@/log";
-import { useServices } from "@/services";
 import { FloatingLayer } from "@/shell/FloatingLayer";
 import { ScreenFrame } from "@/shell/ScreenFrame";
-import { flipTheme } from "@/theme/dayNight";
 import { MAX_APP_WIDTH } from "@/theme/metrics";
 import { usePalette } from "@/theme/PaletteProvider";
 import type { Palette } from "@/theme/palettes";
-import { themeSwipe, ThemeSwipeContext } from "@/theme/themeSwipe";
+import { ThemeSwipeContext, useThemeSwipe } from "@/theme/themeSwipe";
 import { SystemBars } from "@/ui/SystemBars";
 
 /** They are pushed like any screen, and only slide in from below. */
@@ -18,16 +15,8 @@ const SHEET_ROUTES = ["help", "alerts", "tide-locations", "weather-locations"];
 const SHEET_OPTIONS = { animation: "slide_from_bottom", animationDuration: 180 } as const;
 
 export function AppFrame(): ReactNode {
-  const { handset } = useServices();
   const palette = usePalette();
-  const swipe = useMemo(
-    () =>
-      themeSwipe(() => {
-        flipTheme();
-        handset.buzz().catch(logFailure("Haptics"));
-      }),
-    [handset],
-  );
+  const swipe = useThemeSwipe();
 
   return (
     <ThemeProvider value={navigatorTheme(palette)}>
