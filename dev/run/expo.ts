@@ -12,10 +12,15 @@ export const EXPO_SETTINGS = {
 };
 
 /** Runs Expo's command line to its end. If it fails, it has said why, and this process stops too. */
-export async function runExpo(args: string[], settings: Record<string, string>): Promise<void> {
+export async function runExpo(
+  args: string[],
+  settings: Record<string, string>,
+  cwd = ".",
+): Promise<void> {
   const child = spawn(process.execPath, [EXPO_CLI, ...args], {
     env: { ...process.env, ...EXPO_SETTINGS, ...settings },
     stdio: "inherit",
+    cwd,
   });
   process.once("exit", () => child.kill());
   const [code] = await once(child, "exit");

@@ -21,9 +21,13 @@ async function main(): Promise<void> {
   await checkPreviewPort();
   const apiPort = await startDevApi();
   console.log(`Open the preview at http://localhost:${PREVIEW_PORT}`);
-  await runExpo(["start", "dev", "--port", PREVIEW_PORT], {
-    EXPO_PUBLIC_PREVIEW_API_PORT: String(apiPort),
-  });
+  await runExpo(
+    ["start", "--port", PREVIEW_PORT],
+    {
+      EXPO_PUBLIC_PREVIEW_API_PORT: String(apiPort),
+    },
+    "dev",
+  );
   process.exit();
 }
 

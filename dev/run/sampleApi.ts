@@ -16,7 +16,9 @@ import { serveCoastline } from "./coastline";
 const SAMPLES_EVERY_MS = 2 * MINUTE_MS;
 
 /** The real API on a database of sample data, which it creates, migrates and keeps current. */
-export async function createSampleApi(databaseUrl: string): Promise<Express> {
+export async function createSampleApi(
+  databaseUrl: string,
+): Promise<{ app: Express; stop: () => Promise<void> }> {
   await createDatabaseIfMissing(databaseUrl);
   const database = openDatabase(databaseUrl);
   await prepareDatabase(database, console.log);
@@ -24,22 +26,28 @@ export async function createSampleApi(databaseUrl: string): Promise<Express> {
   const context = { database, clock: Date.now, report: () => {} };
   await loadSampleBases(context);
   await refreshSamples(context);
-  setInterval(() => void refreshSamples(context).catch(console.error), SAMPLES_EVERY_MS);
-
-  return (
-    express()
-      // The preview is a page on another port. A phone needs no such permission.
-      .use(cors())
-      .get("/dev/coastline", serveCoastline)
-      .use(
-        createApp({
-          database,
-          clock: Date.now,
-          log: pino({ level: "warn" }),
-          rateLimitPerMinute: 100_000,
-        }),
-      )
+  const refreshing = setInterval(
+    () => void refreshSamples(context).catch(console.error),
+    SAMPLES_EVERY_MS,
   );
+
+  const app = express()
+    // The preview is a page on another port. A phone needs no such permission.
+    .use(cors())
+    .get("/dev/coastline", serveCoastline)
+    .use(
+      createApp({
+        database,
+        clock: Date.now,
+        log: pino({ level: "warn" }),
+        rateLimitPerMinute: 100_000,
+      }),
+    );
+  const stop = (): Promise<void> => {
+    clearInterval(refreshing);
+    return database.sequelize.close();
+  };
+  return { app, stop };
 }
 
 async function refreshSamples(context: ImportContext): Promise<void> {

@@ -3,7 +3,7 @@ import { act, screen } from "expo-router/testing-library";
 import { DeviceEventEmitter, Keyboard, Platform } from "react-native";
 import { FIXED_ANSWERS } from "../../../dev/backend/fixedBackend";
 import { TABLET_TRAITS } from "../../../dev/phone/phone";
-import { APP_ROUTES } from "../../support/appRoutes";
+import { APP_ROUTES } from "../../e2e/support/appRoutes";
 import { openApp, allowLoggedErrors, tap } from "../support/app";
 import { memorySql } from "../support/memorySql";
 import { station, tidesAt } from "../support/places";

@@ -1,0 +1,3 @@
+import { serveBuiltPreview } from "../../../dev/run/builtPreview";
+
+process.once("SIGTERM", await serveBuiltPreview());
