@@ -1,7 +1,7 @@
 // Lets this file import TypeScript.
 import "tsx/cjs";
 import type { ExpoConfig } from "expo/config";
-import { checkProductionSettings } from "./buildSettings";
+import { checkProductionSettings } from "./checkProductionSettings";
 
 // Production is the default, so that a forgotten setting cannot skip the check.
 const isDevelopment = process.env.APP_VARIANT === "development";
@@ -87,6 +87,12 @@ const config: ExpoConfig = {
       },
     ],
   ],
+  extra: {
+    apiUrl: process.env.EXPO_PUBLIC_API_URL,
+    dispatchPhone: process.env.EXPO_PUBLIC_DISPATCH_PHONE,
+    dispatchSms: process.env.EXPO_PUBLIC_DISPATCH_SMS,
+    mapboxToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN,
+  },
   experiments: { typedRoutes: true, reactCompiler: true },
 };
 

@@ -69,7 +69,13 @@ module.exports = defineConfig([
   },
   {
     files: ["src/**"],
-    rules: { "no-restricted-properties": ["error", ...MISSING_ON_HERMES] },
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        ...MISSING_ON_HERMES,
+        { object: "process", property: "env", message: "Use src/device/buildSettings.ts." },
+      ],
+    },
   },
   {
     files: ["core/**"],

@@ -1,5 +1,6 @@
 import { openSettings, openURL } from "expo-linking";
 import { lazy } from "react";
+import { buildSettings } from "@/device/buildSettings";
 import { camera } from "@/device/camera";
 import { openDatabase } from "@/device/database";
 import { handset } from "@/device/handset";
@@ -9,12 +10,7 @@ import { shareSheet } from "@/device/shareSheet";
 import type { Services } from "@/services";
 
 export const deviceServices: Services = {
-  // A production build stops without these: see buildSettings.ts.
-  config: {
-    apiUrl: process.env.EXPO_PUBLIC_API_URL ?? "",
-    dispatchPhone: process.env.EXPO_PUBLIC_DISPATCH_PHONE ?? "",
-    dispatchSms: process.env.EXPO_PUBLIC_DISPATCH_SMS ?? "",
-  },
+  config: buildSettings,
   fetch: (url, options) => fetch(url, options),
   openDatabase,
   gps,

@@ -16,8 +16,12 @@ jest.mock("tsx/cjs", () => ({}));
 afterEach(() => jest.restoreAllMocks());
 
 describe("a production build", () => {
-  it("goes ahead with its settings", () => {
-    expect(readConfig(READY).name).toBe("Fairlead");
+  it("hands the app the very settings that it checked", () => {
+    expect(readConfig(READY).extra).toEqual({
+      apiUrl: "https://api.example.com",
+      dispatchPhone: "(201) 555-2368",
+      dispatchSms: "+1 201 555 2368",
+    });
   });
 
   it.each([

@@ -8,6 +8,7 @@ import {
 } from "@rnmapbox/maps";
 import { use, useEffect, useRef, useState, type ComponentRef, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { buildSettings } from "@/device/buildSettings";
 import { baseStyle } from "@/device/mapbox/baseStyle";
 import { BoatLayers } from "@/device/mapbox/BoatLayers";
 import { MarkerLayers } from "@/device/mapbox/MarkerLayers";
@@ -31,7 +32,7 @@ function setUp(token: string): Promise<void> {
 
 /** With no token nothing is drawn, since Android would crash on making the map. */
 export default function MapboxMap(props: MapViewProps): ReactNode {
-  const token = process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
+  const token = buildSettings.mapboxToken;
   if (!token) return null;
   use(setUp(token));
   return <StyledMap {...props} />;
