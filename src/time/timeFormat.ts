@@ -1,9 +1,9 @@
-import { UTCDate } from "@date-fns/utc";
 import type { TimeZone } from "@fairlead/core/api/timeZone";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@fairlead/core/time/durations";
-import { offsetAt, wallClockMs } from "@fairlead/core/time/zone";
+import { localDate, offsetAt, wallClockMs } from "@fairlead/core/time/zone";
 import { spell, type Measure } from "@fairlead/core/units";
 import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 import { useServices } from "@/services";
 
 /** Beyond this a weekday could be either of two dates. */
@@ -35,13 +35,14 @@ export function useTimeFormat(zone?: TimeZone): TimeFormat {
 }
 
 function timeFormat(zone: TimeZone | undefined, is24Hour: boolean): TimeFormat {
-  const write = (timeMs: number, pattern: string): string =>
-    format(zone ? new UTCDate(wallClockMs(zone, timeMs)) : timeMs, pattern);
+  const writeDate = (timeMs: number, pattern: string): string =>
+    zone ? dateText(localDate(zone, timeMs), pattern) : format(timeMs, pattern);
   const isToday = (timeMs: number, nowMs: number): boolean =>
-    write(timeMs, "yyyy-MM-dd") === write(nowMs, "yyyy-MM-dd");
+    writeDate(timeMs, "yyyy-MM-dd") === writeDate(nowMs, "yyyy-MM-dd");
   const day = (timeMs: number, nowMs: number): string =>
-    write(timeMs, Math.abs(timeMs - nowMs) < WEEKDAY_REACH_MS ? "EEE" : "MMM d,");
-  const time = (timeMs: number): string => write(timeMs, is24Hour ? "HH:mm" : "h:mm a");
+    writeDate(timeMs, Math.abs(timeMs - nowMs) < WEEKDAY_REACH_MS ? "EEE" : "MMM d,");
+  const time = (timeMs: number): string =>
+    format(zone ? timeOfDay(zone, timeMs) : timeMs, is24Hour ? "HH:mm" : "h:mm a");
   const hour = (timeMs: number): string => time(timeMs).replace(":00 ", " ");
   const zoneIfForeign = (timeMs: number): string => {
     if (!zone) return "";
@@ -58,18 +59,24 @@ function timeFormat(zone: TimeZone | undefined, is24Hour: boolean): TimeFormat {
       return { value, unit };
     },
     past: (timeMs, nowMs) =>
-      isToday(timeMs, nowMs) ? time(timeMs) : `${write(timeMs, "MMM d")}, ${time(timeMs)}`,
+      isToday(timeMs, nowMs) ? time(timeMs) : `${writeDate(timeMs, "MMM d")}, ${time(timeMs)}`,
     near: (timeMs, nowMs) =>
       isToday(timeMs, nowMs) ? hour(timeMs) : `${day(timeMs, nowMs)} ${hour(timeMs)}`,
-    dateAndTime: (timeMs) => `${write(timeMs, "MMM d, yyyy")}, ${time(timeMs)}`,
+    dateAndTime: (timeMs) => `${writeDate(timeMs, "MMM d, yyyy")}, ${time(timeMs)}`,
     dayAndTime: (timeMs, nowMs) =>
       `${isToday(timeMs, nowMs) ? "Today" : day(timeMs, nowMs)} ${time(timeMs)}`,
   };
 }
 
+/** A place's time of day, set on a date on which the phone's own clocks skipped no hour. */
+function timeOfDay(zone: TimeZone, timeMs: number): Date {
+  const wallClock = new Date(wallClockMs(zone, timeMs));
+  return new Date(2020, 0, 15, wallClock.getUTCHours(), wallClock.getUTCMinutes());
+}
+
 /** Writes a YYYY-MM-DD date by a date-fns pattern. */
 export function dateText(date: string, pattern: string): string {
-  return format(new UTCDate(date), pattern);
+  return format(parseISO(date), pattern);
 }
 
 /** Whole hours and minutes, leaving out hours when there are none. */

@@ -1,5 +1,3 @@
-// Its date class must extend the real Date, so it is loaded before the timers are faked.
-import "@date-fns/utc";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import { useState } from "react";
 import { AppState } from "react-native";
