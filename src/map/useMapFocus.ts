@@ -1,5 +1,5 @@
 import type { LatLon } from "@fairlead/core/geo";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { boat, useArea } from "@/position/boat";
 import type { MapFocus } from "@/services";
 
@@ -16,15 +16,15 @@ interface Focusing {
 export function useMapFocus(zoom: number): Focusing {
   const area = useArea();
   const [focus, setFocus] = useState<MapFocus | null>(null);
-  const moveTo = ({ lat, lon }: LatLon): void => setFocus({ center: { lat, lon }, zoom });
+  const moveTo = useCallback(
+    ({ lat, lon }: LatLon) => setFocus({ center: { lat, lon }, zoom }),
+    [zoom],
+  );
+  const moveToBoat = useCallback(() => {
+    if (boat.fix) moveTo(boat.fix);
+  }, [moveTo]);
 
-  if (!focus && area) moveTo(boat.fix ?? area);
+  if (!focus && area) moveTo(area);
 
-  return {
-    focus: focus ?? OVERVIEW,
-    moveTo,
-    moveToBoat: () => {
-      if (boat.fix) moveTo(boat.fix);
-    },
-  };
+  return { focus: focus ?? OVERVIEW, moveTo, moveToBoat };
 }

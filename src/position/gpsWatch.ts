@@ -87,7 +87,9 @@ function accessOf({ status, ios, android }: GpsPermission): Access {
 }
 
 function takeReading(reading: GpsReading): void {
-  const fix = toFix(reading, recentFixes, boat.access === "approximate");
+  // A phone whose clock runs behind GPS time would otherwise keep a fix current for too long.
+  const timestamp = Math.min(reading.timestamp, Date.now());
+  const fix = toFix({ ...reading, timestamp }, recentFixes, boat.access === "approximate");
   if (!fix || isReplay(fix)) return;
   recentFixes = [...recentFixes.filter((earlier) => !isStale(earlier, fix.timeMs)), fix];
   boat.fix = ref(fix);

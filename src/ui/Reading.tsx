@@ -1,4 +1,4 @@
-import type { Measure } from "@fairlead/core/units";
+import { UNKNOWN, type Measure } from "@fairlead/core/units";
 import type { ReactNode } from "react";
 import type { Variant } from "@/theme/type";
 import { Text } from "@/ui/Text";
@@ -20,14 +20,15 @@ interface Props {
 
 /** A value with its smaller unit on the same baseline. */
 export function Reading({ measure, variant, isOnHero, isStale, scale }: Props): ReactNode {
+  const isQuiet = isStale || measure.value === UNKNOWN;
   const ink = isOnHero ? "heroInk" : "ink";
   const quietInk = isOnHero ? "heroInk2" : "ink2";
   return (
     <Text
       variant={variant}
       scale={scale}
-      weight={isStale ? 500 : 700}
-      color={isStale ? quietInk : ink}
+      weight={isQuiet ? 500 : 700}
+      color={isQuiet ? quietInk : ink}
     >
       {measure.value}
       {measure.unit !== "" && (

@@ -35,9 +35,7 @@ export function HelpPosition({ fix, width }: { fix: NavFix; width: number }): Re
         accessibilityHint="Copies the position"
         onPress={copy}
       >
-        <Caption weight={600}>
-          {lastFix ? "Tell dispatch this is your last known position" : "Read this to dispatch"}
-        </Caption>
+        <Caption weight={600}>{instruction(fix, lastFix !== null)}</Caption>
         <PositionLines
           position={fix}
           format="ddm"
@@ -65,6 +63,11 @@ export function HelpPosition({ fix, width }: { fix: NavFix; width: number }): Re
       )}
     </View>
   );
+}
+
+function instruction(fix: NavFix, isStale: boolean): string {
+  if (fix.isApproximate) return "Tell dispatch this is only approximate";
+  return isStale ? "Tell dispatch this is your last known position" : "Read this to dispatch";
 }
 
 function FixAge({ fix }: { fix: NavFix }): ReactNode {

@@ -42,7 +42,7 @@ export function HomeScreen(): ReactNode {
           <View style={styles.footer}>
             <Footnotes
               lines={[
-                `${name} weather`,
+                `Weather: ${name}`,
                 dotted(report.asOf, state.failure === "offline" && "offline"),
                 report.snapshot.source,
               ]}

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useFocusEffect } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSnapshot } from "valtio";
@@ -55,6 +55,9 @@ function BoatMap(): ReactNode {
   const savedPins = useSnapshot(pins.state).rows;
   const [tappedId, setTappedId] = useState<string | null>(null);
   const [controlsHeight, setControlsHeight] = useState(0);
+
+  // The tab stays mounted, and the boat may have sailed off the map since it was last seen.
+  useFocusEffect(moveToBoat);
 
   const shownBase = bases.find(({ id }) => id === tappedId) ?? bases[0];
   const markers = [

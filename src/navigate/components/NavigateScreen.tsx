@@ -83,8 +83,8 @@ function Instruments(): ReactNode {
       <View style={{ minHeight: HELP_PILL.height, marginRight: HELP_PILL.width }}>
         <Footnotes lines={["Only as accurate as this phone's GPS. Always check a chart."]} />
       </View>
-      <Footnotes lines={["Hold the phone flat to read the heading."]} />
       <SpeedUnitChoice />
+      <Footnotes lines={["Hold the phone flat to read the heading."]} />
     </>
   );
 }

@@ -7,6 +7,7 @@ import {
   BesideHelpPill,
   BottomControls,
   CenterButton,
+  FloatingCard,
   TopControls,
 } from "@/map/components/mapControls";
 import { SafeMap } from "@/map/components/SafeMap";
@@ -52,6 +53,11 @@ export function RadarMap({ radar }: { radar: RadarAnswer }): ReactNode {
         coveredBottom={controlsHeight + GAP + insets.bottom}
       />
       <TopControls>
+        <FloatingCard style={styles.hatching}>
+          <Text variant="label" weight={600}>
+            Hatched: no coverage
+          </Text>
+        </FloatingCard>
         <CenterButton onPress={moveToBoat} />
       </TopControls>
       <BottomControls
@@ -90,6 +96,7 @@ function Legend(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  hatching: { flexShrink: 1, marginRight: "auto", paddingVertical: 4, paddingHorizontal: 10 },
   swatches: { alignItems: "flex-end" },
   swatch: { borderRadius: 2 },
 });

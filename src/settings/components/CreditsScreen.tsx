@@ -6,10 +6,11 @@ import { Scroll } from "@/ui/Scroll";
 
 const CREDITS = {
   Tides:
-    "Harmonics from NOAA, Kartverket and TICON, through the Neaps tide database (CC BY 4.0). Each station's own credit is under its tides.",
+    "Harmonics from NOAA, TICON-4 and others, through the Neaps tide database (CC BY 4.0). Each station's own credit is under its tides.",
   "Weather, alerts and radar":
     "Open data from national weather services. The source is named under each forecast and on the radar.",
-  "Place names": "GeoNames (CC BY 4.0) and © OpenStreetMap contributors (ODbL).",
+  "Towns and ZIP codes": "GeoNames (geonames.org), CC BY 4.0.",
+  "Names of waters": "© OpenStreetMap contributors, ODbL.",
   "Coasts and lakes": "Natural Earth, public domain.",
   Map: "© Mapbox and © OpenStreetMap contributors.",
   "Sun and moon": "Calculated on this phone with SunCalc.",

@@ -6,7 +6,7 @@ import {
 } from "@fairlead/core/coordinates/format";
 import { parseCoordinates } from "@fairlead/core/coordinates/parse";
 import { distanceM } from "@fairlead/core/geo";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 const OFF_NEWPORT = { lat: 41.441, lon: -71.3913 };
 

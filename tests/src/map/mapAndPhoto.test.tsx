@@ -43,6 +43,16 @@ it("does not render the map again for a GPS tick", async () => {
   expect(map.renders()).toBe(before);
 });
 
+it("centers on the boat again when the tab comes back", async () => {
+  const map = recordingMap();
+  const { phone } = await openApp("/map", { services: map.services });
+  await tap("Navigate", "tab");
+  phone.position = { lat: 41.2, lon: -71.5 };
+  await wait(1000);
+  await tap("Map", "tab");
+  expect(map.props().focus.center).toEqual({ lat: 41.2, lon: -71.5 });
+});
+
 describe("pins", () => {
   it("are dropped at the current position", async () => {
     const app = await openApp("/map");

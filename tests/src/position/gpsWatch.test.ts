@@ -70,3 +70,12 @@ it("does not go back to an older fix", async () => {
   await watch({}, { watch: newThenOld });
   expect(boat.fix?.lat).toBe(41);
 });
+
+it("does not date a fix in the future when the phone's clock is slow", async () => {
+  const ahead = async (onReading) => {
+    onReading({ timestamp: Date.now() + 600_000, coords: COORDS });
+    return { remove: () => {} };
+  };
+  await watch({}, { watch: ahead });
+  expect(boat.fix?.timeMs).toBe(Date.now());
+});
