@@ -10,7 +10,7 @@ export interface Services {
   fetch: Fetch;
   openDatabase(): Promise<Sql>;
   gps: Gps;
-  compass: Compass;
+  compass: CompassSensor;
   links: Links;
   handset: Handset;
   camera: Camera;
@@ -81,7 +81,7 @@ export interface CompassReading {
   accuracy: number;
 }
 
-export interface Compass {
+export interface CompassSensor {
   isPresent(): Promise<boolean>;
   watchHeading(onReading: (reading: CompassReading) => void): Promise<Subscription>;
   /** The magnetic field in microteslas. */

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import type { MapFocus, MapViewProps } from "@/services";
 import { TOUCH } from "@/theme/metrics";
-import type { Point } from "@/ui/chart/geometry";
+import type { ScreenPoint } from "@/ui/chart/geometry";
 import { Coastline } from "./Coastline";
 import { BoatMark, MarkerMark } from "./mapMarks";
 import { project, type Size } from "./projection";
@@ -33,7 +33,7 @@ export function SketchMap({
     change((last) => ({ ...last, center: project(last, size).toPosition(middle) }));
   }
 
-  function tap({ x, y }: Point): void {
+  function tap({ x, y }: ScreenPoint): void {
     const tapped = markers.findLast((marker) => {
       const at = projection.toPoint(marker);
       return Math.hypot(at.x - x, at.y - y) <= TOUCH / 2;

@@ -5,11 +5,11 @@ import { markerLook } from "@/map/markerLook";
 import { useFix, useIsStale } from "@/position/boat";
 import type { MapMarker } from "@/services";
 import { usePalette } from "@/theme/PaletteProvider";
-import type { Point } from "@/ui/chart/geometry";
+import type { ScreenPoint } from "@/ui/chart/geometry";
 import { Text } from "@/ui/Text";
 import type { Projection } from "./projection";
 
-function disc({ x, y }: Point, radius: number): ViewStyle {
+function disc({ x, y }: ScreenPoint, radius: number): ViewStyle {
   return {
     position: "absolute",
     left: x - radius,
@@ -22,7 +22,7 @@ function disc({ x, y }: Point, radius: number): ViewStyle {
   };
 }
 
-export function MarkerMark({ marker, at }: { marker: MapMarker; at: Point }): ReactNode {
+export function MarkerMark({ marker, at }: { marker: MapMarker; at: ScreenPoint }): ReactNode {
   const { radius, fill, edge, ringRadius } = markerLook(marker, usePalette());
   return (
     <>

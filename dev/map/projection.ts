@@ -1,6 +1,6 @@
 import type { LatLon } from "@fairlead/core/geo";
 import type { MapFocus } from "@/services";
-import type { Point } from "@/ui/chart/geometry";
+import type { ScreenPoint } from "@/ui/chart/geometry";
 
 /** Mapbox's world is this many points wide at zoom 0. */
 const WORLD_SIZE = 512;
@@ -13,15 +13,15 @@ export interface Size {
 export interface Projection extends Size {
   worldSize: number;
   /** The view's top left corner, in points from the world's. */
-  origin: Point;
-  toPoint(position: LatLon): Point;
-  toPosition(point: Point): LatLon;
+  origin: ScreenPoint;
+  toPoint(position: LatLon): ScreenPoint;
+  toPosition(point: ScreenPoint): LatLon;
 }
 
 /** Web Mercator, for a view of a given size. */
 export function project({ center, zoom }: MapFocus, size: Size): Projection {
   const worldSize = WORLD_SIZE * 2 ** zoom;
-  const inWorld = ({ lat, lon }: LatLon): Point => ({
+  const inWorld = ({ lat, lon }: LatLon): ScreenPoint => ({
     x: (0.5 + lon / 360) * worldSize,
     y: (0.5 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / (2 * Math.PI)) * worldSize,
   });

@@ -1,5 +1,5 @@
 import { computeDestinationPoint } from "geolib";
-import type { Compass, Gps, GpsPermission, Subscription } from "@/services";
+import type { CompassSensor, Gps, GpsPermission, Subscription } from "@/services";
 import type { Phone } from "./phone";
 
 const TICK_MS = 1000;
@@ -66,7 +66,7 @@ export function simulatedGps(phone: Phone): Gps {
   };
 }
 
-export function simulatedCompass(phone: Phone): Compass {
+export function simulatedCompass(phone: Phone): CompassSensor {
   return {
     isPresent: async () => phone.hasCompass,
     watchHeading: async (onReading) =>

@@ -1,6 +1,6 @@
 import * as Location from "expo-location";
 import { Magnetometer } from "expo-sensors";
-import type { Compass, Gps } from "@/services";
+import type { CompassSensor, Gps } from "@/services";
 
 const WATCH_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.Highest,
@@ -20,7 +20,7 @@ export const gps: Gps = {
   watch: (onReading, onError) => Location.watchPositionAsync(WATCH_OPTIONS, onReading, onError),
 };
 
-export const compass: Compass = {
+export const compass: CompassSensor = {
   isPresent: () => Magnetometer.isAvailableAsync(),
   watchHeading: (onReading) => Location.watchHeadingAsync(onReading),
   watchField: (onField) => {

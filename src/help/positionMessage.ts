@@ -1,15 +1,15 @@
 import { asciiPosition, mapLink } from "@fairlead/core/coordinates/format";
 import { format } from "date-fns/format";
 import { isSameDay } from "date-fns/isSameDay";
-import { isStale, wholeMeters, type NavFix } from "@/position/fix";
-import type { Settings } from "@/storage/settings";
+import { isFixStale, wholeMeters, type NavFix } from "@/position/fix";
+import type { AppSettings } from "@/storage/settings";
 
 /** One part in the GSM 7-bit alphabet. On one bar of signal a second part may never arrive. */
 const SMS_LENGTH = 160;
 
 const NO_POSITION = "Need assistance. No GPS position. Ask me for a landmark.";
 
-type Sender = Pick<Settings, "memberNumber" | "boatName">;
+type Sender = Pick<AppSettings, "memberNumber" | "boatName">;
 
 /** The text for dispatch: where first, then who, as far as there is room. */
 export function positionMessage(fix: NavFix | null, sender: Sender, nowMs: number): string {
@@ -31,7 +31,7 @@ function whereText(fix: NavFix, nowMs: number): string {
     asciiPosition(fix),
     fix.isApproximate && "APPROXIMATE",
     fix.accuracyM !== null && `+/-${wholeMeters(fix.accuracyM)}m`,
-    isStale(fix, nowMs) ? `LAST FIX ${time}.` : `at ${time}.`,
+    isFixStale(fix, nowMs) ? `LAST FIX ${time}.` : `at ${time}.`,
     "Need assistance.",
     mapLink(fix),
   ]

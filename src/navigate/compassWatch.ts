@@ -1,7 +1,7 @@
 import { wrapDeg, wrapSignedDeg } from "@fairlead/core/geo";
 import { proxy } from "valtio";
 import { logFailure } from "@/log";
-import type { Compass, CompassReading, Subscription } from "@/services";
+import type { CompassSensor, CompassReading, Subscription } from "@/services";
 
 /** On iOS, 2 means within 35°. */
 const REQUIRED_ACCURACY = 2;
@@ -30,7 +30,7 @@ function beforeFirstReading(): CompassState {
 
 export const compassState = proxy(beforeFirstReading());
 
-export function startCompassWatch(compass: Compass): () => void {
+export function startCompassWatch(compass: CompassSensor): () => void {
   Object.assign(compassState, beforeFirstReading());
   const watching = subscribe(compass).catch(logFailure("Starting the compass"));
   return () => {
@@ -43,7 +43,7 @@ export function turnedShortWay(fromDeg: number, headingDeg: number): number {
   return fromDeg + wrapSignedDeg(headingDeg - fromDeg);
 }
 
-async function subscribe(compass: Compass): Promise<Subscription[]> {
+async function subscribe(compass: CompassSensor): Promise<Subscription[]> {
   compassState.isPresent = await compass.isPresent();
   if (!compassState.isPresent) return [];
   return [await compass.watchHeading(takeHeading), compass.watchField(takeField)];

@@ -1,6 +1,6 @@
 import type { LatLon } from "@fairlead/core/geo";
 import { proxy, useSnapshot } from "valtio";
-import { isStale, type NavFix } from "@/position/fix";
+import { isFixStale, type NavFix } from "@/position/fix";
 import { useClock } from "@/time/clock";
 
 /** How far the phone lets the app use location. "off" is the phone's own location switch. */
@@ -26,7 +26,7 @@ export function useFix(): NavFix | null {
 }
 
 export function useIsStale(fix: NavFix | null): boolean {
-  return useClock((nowMs) => fix !== null && isStale(fix, nowMs));
+  return useClock((nowMs) => fix !== null && isFixStale(fix, nowMs));
 }
 
 export function useArea(): LatLon | null {

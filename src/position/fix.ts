@@ -49,7 +49,7 @@ export function toFix(
   return { ...fix, ...(isStill ? STILL : motion) };
 }
 
-export function isStale(fix: Pick<NavFix, "timeMs">, nowMs: number): boolean {
+export function isFixStale(fix: Pick<NavFix, "timeMs">, nowMs: number): boolean {
   return nowMs - fix.timeMs > STALE_AFTER_MS;
 }
 
@@ -71,7 +71,7 @@ function reportedMotion({ coords: { speed, heading } }: GpsReading): Motion | nu
 
 function derivedMotion(fix: NavFix, recent: NavFix[]): Motion {
   const earlier = recent.findLast(({ timeMs }) => fix.timeMs - timeMs >= MIN_DERIVING_GAP_MS);
-  if (!earlier || isStale(earlier, fix.timeMs)) return UNKNOWN_MOTION;
+  if (!earlier || isFixStale(earlier, fix.timeMs)) return UNKNOWN_MOTION;
   // A boat at speed can stay inside a wide accuracy circle, and must not read as stopped.
   if (isWeak(fix) || isWeak(earlier)) return UNKNOWN_MOTION;
 

@@ -1,5 +1,5 @@
 import { UNKNOWN } from "@fairlead/core/units";
-import { isStale, wholeMeters, type NavFix } from "@/position/fix";
+import { isFixStale, wholeMeters, type NavFix } from "@/position/fix";
 import { useClock } from "@/time/clock";
 import { useTimeFormat, type TimeFormat } from "@/time/timeFormat";
 
@@ -29,5 +29,5 @@ export function useLastFixText(fix: NavFix | null): string | null {
 }
 
 function lastFixText(fix: NavFix, nowMs: number, format: TimeFormat): string | null {
-  return isStale(fix, nowMs) ? `Last fix ${format.past(fix.timeMs, nowMs)}` : null;
+  return isFixStale(fix, nowMs) ? `Last fix ${format.past(fix.timeMs, nowMs)}` : null;
 }

@@ -5,7 +5,7 @@ import { ref } from "valtio";
 import { subscribeKey } from "valtio/utils";
 import { logFailure } from "@/log";
 import { boat, BOAT_AT_START, isBlocked, type Access } from "@/position/boat";
-import { isStale, toFix, type NavFix } from "@/position/fix";
+import { isFixStale, toFix, type NavFix } from "@/position/fix";
 import type { Gps, GpsPermission, GpsReading, Subscription } from "@/services";
 import { onForeground } from "@/time/clock";
 
@@ -91,7 +91,7 @@ function takeReading(reading: GpsReading): void {
   const timestamp = Math.min(reading.timestamp, Date.now());
   const fix = toFix({ ...reading, timestamp }, recentFixes, boat.access === "approximate");
   if (!fix || isReplay(fix)) return;
-  recentFixes = [...recentFixes.filter((earlier) => !isStale(earlier, fix.timeMs)), fix];
+  recentFixes = [...recentFixes.filter((earlier) => !isFixStale(earlier, fix.timeMs)), fix];
   boat.fix = ref(fix);
   if (!boat.area || distanceM(boat.area, fix) > AREA_STRIDE_M) {
     boat.area = ref({ lat: fix.lat, lon: fix.lon });

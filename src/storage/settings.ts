@@ -24,16 +24,16 @@ const settingsSchema = z.object({
   weatherLocationId: z.string().nullable().catch(null),
   hasSeenWelcome: z.boolean().catch(false),
 });
-export type Settings = z.infer<typeof settingsSchema>;
+export type AppSettings = z.infer<typeof settingsSchema>;
 
 const rowSchema = z.object({ name: z.string(), json: z.string() });
 
-export const settings = proxy<Settings>(settingsSchema.parse({}));
+export const settings = proxy<AppSettings>(settingsSchema.parse({}));
 
 /** On a slow start the boater can change a setting before the stored ones have been read. */
-let changedSinceStart: Partial<Settings> = {};
+let changedSinceStart: Partial<AppSettings> = {};
 
-export function useSettings(): Settings {
+export function useSettings(): AppSettings {
   // Text fields show these values, and lose their cursor if an update comes a tick late.
   return useSnapshot(settings, { sync: true });
 }
@@ -48,7 +48,7 @@ export async function loadSettings(): Promise<void> {
 
 /** Takes effect at once and is stored in the background. */
 export function changeSettings(
-  changes: Partial<Settings>,
+  changes: Partial<AppSettings>,
   onFailure: (error: unknown) => void = showFailure("save that on this phone"),
 ): void {
   Object.assign(settings, changes);

@@ -4,13 +4,17 @@ import { isDark } from "@fairlead/core/sky";
 import { subscribeKey } from "valtio/utils";
 import { logFailure } from "@/log";
 import { boat } from "@/position/boat";
-import { changeSettings, settings, type Settings } from "@/storage/settings";
+import { changeSettings, settings, type AppSettings } from "@/storage/settings";
 import type { ThemeName } from "@/theme/palettes";
 
 /** With no position ever known, auto goes by the phone's clock. */
 const DAYTIME = { fromHour: 6, untilHour: 19 };
 
-export function themeAt(choice: Settings["theme"], place: LatLon | null, nowMs: number): ThemeName {
+export function themeAt(
+  choice: AppSettings["theme"],
+  place: LatLon | null,
+  nowMs: number,
+): ThemeName {
   if (choice !== "auto") return choice;
   if (place) return isDark(place, nowMs) ? "night" : "day";
   const hour = new Date(nowMs).getHours();

@@ -1,7 +1,13 @@
 import { clamp } from "@fairlead/core/numbers";
 import type { Tide, TideEvent } from "@fairlead/core/tides/predict";
 import { isWithin, MINUTE_MS, type Span } from "@fairlead/core/time/durations";
-import { overlaps, stepsBetween, type Box, type Point, type Scale } from "@/ui/chart/geometry";
+import {
+  overlaps,
+  stepsBetween,
+  type Box,
+  type ScreenPoint,
+  type Scale,
+} from "@/ui/chart/geometry";
 
 const SAMPLE_MS = 10 * MINUTE_MS;
 
@@ -10,7 +16,7 @@ const LABEL_GAP = 7;
 
 export interface PlacedTurn {
   event: TideEvent;
-  dot: Point;
+  dot: ScreenPoint;
   /** Null where it would cover an earlier label. The table lists every one. */
   label: Box | null;
 }
@@ -21,7 +27,7 @@ export function heightRangeM(tide: Tide): [number, number] {
   return [Math.min(...heights), Math.max(...heights)];
 }
 
-export function curvePoints(tide: Tide, day: Span, xOf: Scale, yOf: Scale): Point[] {
+export function curvePoints(tide: Tide, day: Span, xOf: Scale, yOf: Scale): ScreenPoint[] {
   return stepsBetween(day.startMs, day.endMs, SAMPLE_MS).map((timeMs) => ({
     x: xOf(timeMs),
     y: yOf(tide.heightAt(timeMs)),

@@ -1,6 +1,6 @@
-import type { HeightUnit, SpeedUnit, TempUnit } from "@fairlead/core/units";
+import type { UnitOfHeight, UnitOfSpeed, UnitOfTemp } from "@fairlead/core/units";
 
-export const UNIT_NAMES: Record<SpeedUnit | HeightUnit | TempUnit, string> = {
+export const UNIT_NAMES: Record<UnitOfSpeed | UnitOfHeight | UnitOfTemp, string> = {
   kn: "Knots",
   mph: "mph",
   "km/h": "km/h",

@@ -1,5 +1,5 @@
 import type { WeatherDay } from "@fairlead/core/api/weather";
-import { windIn, type SpeedUnit } from "@fairlead/core/units";
+import { windIn, type UnitOfSpeed } from "@fairlead/core/units";
 
 const KPH_PER_KNOT = 1.852;
 
@@ -9,7 +9,7 @@ export const STRONG_GUST_KPH = 25 * KPH_PER_KNOT;
 const LEAST_SCALE_KPH = 30 * KPH_PER_KNOT;
 
 /** Compared as the figures are shown, so that a gust which reads 25 always has its pennant. */
-export function isStrongGust(gustKph: number | null, unit: SpeedUnit): boolean {
+export function isStrongGust(gustKph: number | null, unit: UnitOfSpeed): boolean {
   return (
     gustKph !== null &&
     Math.round(windIn(unit, gustKph)) >= Math.round(windIn(unit, STRONG_GUST_KPH))
@@ -17,7 +17,7 @@ export function isStrongGust(gustKph: number | null, unit: SpeedUnit): boolean {
 }
 
 /** The top of the scale that the whole week shares, in the boater's unit. It grows by tens. */
-export function windScaleTop(days: WeatherDay[], unit: SpeedUnit): number {
+export function windScaleTop(days: WeatherDay[], unit: UnitOfSpeed): number {
   const strongestKph = Math.max(
     LEAST_SCALE_KPH,
     ...days.map((day) => day.maxGustKph ?? day.maxWindKph),

@@ -2,7 +2,7 @@ import { positionText } from "@fairlead/core/coordinates/format";
 import type { ReactNode } from "react";
 import { useSnapshot } from "valtio";
 import { deleteHelpRequest, helpRequests, type HelpRequest } from "@/help/helpRequests";
-import { isStale } from "@/position/fix";
+import { isFixStale } from "@/position/fix";
 import { accuracyText } from "@/position/fixWords";
 import { useSettings } from "@/storage/settings";
 import { useTimeFormat } from "@/time/timeFormat";
@@ -52,7 +52,7 @@ function RequestRow({ request }: { request: HelpRequest }): ReactNode {
       ? "No position"
       : unbroken(positionText({ lat, lon }, coordFormat)),
     accuracyM !== null && `Accuracy ${accuracyText(accuracyM)}`,
-    isStale({ timeMs: fixedMs }, createdMs) && `Last fix ${format.past(fixedMs, createdMs)}`,
+    isFixStale({ timeMs: fixedMs }, createdMs) && `Last fix ${format.past(fixedMs, createdMs)}`,
   ];
   return (
     <Deletable

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import Svg, { Circle, Path } from "react-native-svg";
-import type { Point } from "@/ui/chart/geometry";
+import type { ScreenPoint } from "@/ui/chart/geometry";
 
 const SWING_MS = 600;
 
 interface Props {
-  center: Point;
+  center: ScreenPoint;
   radius: number;
   /** 0° points left, at the previous tide, and 180° right, at the next. */
   angleDeg: number;

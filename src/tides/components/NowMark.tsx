@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADIUS } from "@/theme/metrics";
 import { usePalette } from "@/theme/PaletteProvider";
-import { overlaps, type Box, type Point } from "@/ui/chart/geometry";
+import { overlaps, type Box, type ScreenPoint } from "@/ui/chart/geometry";
 import { Text } from "@/ui/Text";
 
 const TAG = { width: 52, height: 26 };
@@ -12,7 +12,7 @@ const NUDGE = 15;
 const DOT_SIZE = 19;
 
 interface Props {
-  dot: Point;
+  dot: ScreenPoint;
   chart: { width: number; height: number };
   labels: Box[];
 }

@@ -7,7 +7,7 @@ import {
   brokenRulePath,
   linePath,
   type Box,
-  type Point,
+  type ScreenPoint,
   type Scale,
 } from "@/ui/chart/geometry";
 
@@ -21,7 +21,7 @@ interface Props {
   /** The grid breaks around these. */
   labels?: Box[];
   /** The line, in one piece for each stretch that has values. */
-  pieces: Point[][];
+  pieces: ScreenPoint[][];
   /** SVG drawn over the line. */
   children?: ReactNode;
 }
@@ -67,7 +67,7 @@ export function Plot(props: Props): ReactNode {
 }
 
 /** A high is solid and a low is hollow. */
-export function TurnDot({ at, isHigh }: { at: Point; isHigh: boolean }): ReactNode {
+export function TurnDot({ at, isHigh }: { at: ScreenPoint; isHigh: boolean }): ReactNode {
   const { colors } = usePalette();
   const fill = isHigh ? colors.line : colors.surface;
   return <Circle cx={at.x} cy={at.y} r={4} fill={fill} stroke={colors.line} strokeWidth={2.5} />;

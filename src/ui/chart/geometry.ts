@@ -1,4 +1,4 @@
-export interface Point {
+export interface ScreenPoint {
   x: number;
   y: number;
 }
@@ -16,26 +16,31 @@ export function linearScale([from, to]: [number, number], [start, end]: [number,
   return (value) => start + ((value - from) / (to - from)) * (end - start);
 }
 
-export function linePath(points: Point[]): string {
+export function linePath(points: ScreenPoint[]): string {
   return points
     .map(({ x, y }, i) => `${i === 0 ? "M" : "L"}${x.toFixed(1)} ${y.toFixed(1)}`)
     .join("");
 }
 
 /** The line, closed down to `bottom`. */
-export function areaPath(points: Point[], bottom: number): string {
+export function areaPath(points: ScreenPoint[], bottom: number): string {
   const [first] = points;
   return first ? `${linePath(points)}V${bottom}H${first.x.toFixed(1)}Z` : "";
 }
 
 /** Clockwise from straight up, as a compass turns. */
-export function onCircle(center: Point, radius: number, degrees: number): Point {
+export function onCircle(center: ScreenPoint, radius: number, degrees: number): ScreenPoint {
   const radians = (degrees * Math.PI) / 180;
   return { x: center.x + radius * Math.sin(radians), y: center.y - radius * Math.cos(radians) };
 }
 
 /** One path of marks that point at the center, each from `radius` inward by `length`. */
-export function ticksPath(center: Point, radius: number, length: number, angles: number[]): string {
+export function ticksPath(
+  center: ScreenPoint,
+  radius: number,
+  length: number,
+  angles: number[],
+): string {
   return angles
     .map((deg) => linePath([onCircle(center, radius, deg), onCircle(center, radius - length, deg)]))
     .join("");

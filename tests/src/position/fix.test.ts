@@ -1,5 +1,5 @@
 import { Platform } from "react-native";
-import { isStale, toFix } from "@/position/fix";
+import { isFixStale, toFix } from "@/position/fix";
 
 /** How this platform reports a speed and course that it does not know. */
 const UNKNOWN = Platform.OS === "ios" ? { speed: -1, heading: -1 } : { speed: 0, heading: 0 };
@@ -86,9 +86,9 @@ it("drops a fix that the phone marks invalid", () => {
 });
 
 it("is current at exactly 30 s", () => {
-  expect(isStale({ timeMs: 0 }, 30_000)).toBe(false);
+  expect(isFixStale({ timeMs: 0 }, 30_000)).toBe(false);
 });
 
 it("is stale after 30 s", () => {
-  expect(isStale({ timeMs: 0 }, 30_001)).toBe(true);
+  expect(isFixStale({ timeMs: 0 }, 30_001)).toBe(true);
 });

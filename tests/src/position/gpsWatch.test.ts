@@ -1,5 +1,5 @@
 import { boat } from "@/position/boat";
-import { isStale } from "@/position/fix";
+import { isFixStale } from "@/position/fix";
 import { startGpsWatch } from "@/position/gpsWatch";
 import { newPhone } from "../../../dev/phone/phone";
 import { simulatedGps } from "../../../dev/phone/sensors";
@@ -24,7 +24,7 @@ it("keeps a boat at anchor current when the phone pauses its watch after one fix
   await watch({}, { watch: oneFix });
   for (let second = 0; second < 300; second++) {
     await jest.advanceTimersByTimeAsync(1000);
-    expect(isStale(boat.fix!, Date.now())).toBe(false);
+    expect(isFixStale(boat.fix!, Date.now())).toBe(false);
   }
 });
 

@@ -6,7 +6,7 @@ import type { Services, Sql } from "@/services";
 import { AppProviders } from "@/shell/AppProviders";
 import { launch } from "@/shell/launch";
 import { upgradeSchema } from "@/storage/migrations";
-import type { Settings } from "@/storage/settings";
+import type { AppSettings } from "@/storage/settings";
 import { FIXED_ANSWERS, fixedBackend, type Answers } from "../../../dev/backend/fixedBackend";
 import { newPhone, type Phone } from "../../../dev/phone/phone";
 import { standInServices } from "../../../dev/phone/standInServices";
@@ -21,7 +21,7 @@ interface Start {
   answers?: Answers;
   services?: Partial<Services>;
   /** What is already stored. The welcome has been seen unless this says otherwise. */
-  settings?: Partial<Settings>;
+  settings?: Partial<AppSettings>;
   locations?: SavedLocation[];
   sql?: Sql;
 }

@@ -2,7 +2,7 @@ import type { TimeZone } from "@fairlead/core/api/timeZone";
 import type { WeatherHour } from "@fairlead/core/api/weather";
 import type { Span } from "@fairlead/core/time/durations";
 import { useCursorTime, type Cursor } from "@/ui/chart/cursor";
-import type { Point, Scale } from "@/ui/chart/geometry";
+import type { ScreenPoint, Scale } from "@/ui/chart/geometry";
 
 /** Left of each plot, for its scale. */
 export const AXIS_WIDTH = 40;
@@ -28,8 +28,8 @@ export function useCursorHour({ cursor, hours }: Timeline): WeatherHour | undefi
 export function hourlyPieces(
   timeline: Timeline,
   yOf: (hour: WeatherHour) => number | null,
-): Point[][] {
-  const pieces: Point[][] = [[]];
+): ScreenPoint[][] {
+  const pieces: ScreenPoint[][] = [[]];
   for (const hour of timeline.hours) {
     const y = yOf(hour);
     if (y === null) pieces.push([]);
