@@ -8,7 +8,7 @@ const KM_PER_DEG = 110;
 /** Meridians meet at the poles, where a search would otherwise read a whole ring of the grid. */
 const MAX_SEARCH_LON_DEG = 2;
 
-export interface NearCell extends Cell {
+interface NearCell extends Cell {
   distanceKm: number;
 }
 
