@@ -6,7 +6,7 @@ import { pushed } from "@/alerts/pushNotices";
 import { alertsRequest, weatherRequest } from "@/api/requests";
 import { useAnswer, useSavedAnswer } from "@/api/useAnswer";
 import { useWeatherPlace } from "@/locations/useWeatherPlace";
-import { useArea } from "@/position/boat";
+import { useArea, useIsBoatNear } from "@/position/boat";
 import { HERE } from "@/storage/savedAnswers";
 import { useMinute } from "@/time/clock";
 
@@ -15,6 +15,8 @@ export interface Alerts {
   check: AlertCheck;
   /** What was checked: "your position and Newport". Empty when there is no place to check. */
   scope: string;
+  /** Which of the two places an event is for, when it is not for both. */
+  onlyAt: (event: string) => string | null;
   /** The chosen place's, once its weather has told it. */
   zone: TimeZone | undefined;
   nowMs: number;
@@ -29,19 +31,31 @@ export function useAlerts(): Alerts {
   const atPlace = useAnswer(alertsRequest(place));
   const byPush = useSnapshot(pushed).alerts;
   const zone = useSavedAnswer(weatherRequest(place)).data?.data.timeZone;
+  const isLocated = useIsBoatNear(area);
+  const isAnswerNear = useIsBoatNear(atBoat.answer?.position);
 
-  const held = [atBoat, atPlace].flatMap(({ answer }) => answer?.data.alerts ?? []);
-  const checked = [
-    ...(area ? [{ name: "your position", state: atBoat }] : []),
-    ...(place.id === HERE ? [] : [{ name: place.name, state: atPlace }]),
-  ];
+  const alertsOf = (state: typeof atBoat): WeatherAlert[] => state.answer?.data.alerts ?? [];
+  const chosen = place.id === HERE ? [] : [{ name: place.name, state: atPlace }];
+  const checked = isLocated ? [{ name: "your position", state: atBoat }, ...chosen] : chosen;
+  // An alert from where the boat was still shows, but never as if it were for here.
+  const isLeftBehind = !isAnswerNear && alertsInForce(alertsOf(atBoat), nowMs).length > 0;
+  const named = isLeftBehind
+    ? [{ name: "an earlier position", state: atBoat }, ...chosen]
+    : checked;
+
   return {
-    alerts: alertsInForce([...held, ...byPush], nowMs),
+    alerts: alertsInForce([...alertsOf(atBoat), ...alertsOf(atPlace), ...byPush], nowMs),
     check: overallCheck(
       checked.map(({ state }) => state),
       nowMs,
     ),
-    scope: checked.map(({ name }) => name).join(" and "),
+    scope: named.map(({ name }) => name).join(" and "),
+    onlyAt: (event) => {
+      const [first, second] = named.filter(({ state }) =>
+        alertsOf(state).some((alert) => alert.event === event),
+      );
+      return first && !second && (isLeftBehind || named.length > 1) ? first.name : null;
+    },
     zone,
     nowMs,
   };

@@ -1,7 +1,14 @@
-import type { LatLon } from "@fairlead/core/geo";
+import { distanceM, type LatLon } from "@fairlead/core/geo";
+import { MINUTE_MS } from "@fairlead/core/time/durations";
 import { proxy, useSnapshot } from "valtio";
 import { isFixStale, type NavFix } from "@/position/fix";
 import { useClock } from "@/time/clock";
+
+/** Weather and alerts differ little within this distance. */
+const SAME_WATERS_M = 10_000;
+
+/** With no fix for longer than this, a fast boat may have left those waters. */
+const AREA_HOLDS_MS = 20 * MINUTE_MS;
 
 /** How far the phone lets the app use location. "off" is the phone's own location switch. */
 export type Access = "checking" | "unasked" | "denied" | "off" | "approximate" | "precise";
@@ -31,6 +38,21 @@ export function useIsStale(fix: NavFix | null): boolean {
 
 export function useArea(): LatLon | null {
   return useSnapshot(boat).area;
+}
+
+/** The fix, only while it is exact and current: for a figure that is shown with no caveat. */
+export function useGoodFix(): NavFix | null {
+  const fix = useFix();
+  return useIsStale(fix) || fix?.isApproximate ? null : fix;
+}
+
+/** Whether data for a position can still be called the boat's own. */
+export function useIsBoatNear(position: LatLon | null | undefined): boolean {
+  const area = useArea();
+  const isRecent = useClock(
+    (nowMs) => boat.fix !== null && nowMs - boat.fix.timeMs <= AREA_HOLDS_MS,
+  );
+  return isRecent && !!area && !!position && distanceM(area, position) <= SAME_WATERS_M;
 }
 
 export function useAccess(): Access {

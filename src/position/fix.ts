@@ -11,6 +11,9 @@ const STANDING_STILL_MPS = 0.3;
 /** Fixes closer in time than this give a speed that is mostly position error. */
 const MIN_DERIVING_GAP_MS = 5 * SECOND_MS;
 
+/** Staying inside the accuracy circle counts as stopped once no more speed than this could hide there. */
+const HIDDEN_SPEED_MPS = 1;
+
 /** GPS under open sky is within about 15 m. A fix much worse than that deserves a warning. */
 const WEAK_ACCURACY_M = 50;
 
@@ -44,7 +47,11 @@ export function toFix(
   const fix = { lat, lon, accuracyM, timeMs: reading.timestamp, isApproximate, ...UNKNOWN_MOTION };
   if (isApproximate) return fix;
 
-  const motion = reportedMotion(reading) ?? derivedMotion(fix, recent);
+  const derived = derivedMotion(fix, recent);
+  const motion = {
+    speedMps: reported(reading.coords.speed) ?? derived.speedMps,
+    courseDeg: reported(reading.coords.heading) ?? derived.courseDeg,
+  };
   const isStill = motion.speedMps !== null && motion.speedMps < STANDING_STILL_MPS;
   return { ...fix, ...(isStill ? STILL : motion) };
 }
@@ -62,21 +69,27 @@ export function wholeMeters(accuracyM: number): number {
   return Math.ceil(accuracyM);
 }
 
-/** iOS reports an unknown speed or course as negative. Android reports both as exactly 0. */
-function reportedMotion({ coords: { speed, heading } }: GpsReading): Motion | null {
-  if (speed === null || speed < 0) return null;
-  if (Platform.OS === "android" && speed === 0 && heading === 0) return null;
-  return { speedMps: speed, courseDeg: heading !== null && heading >= 0 ? heading : null };
+/** iOS reports an unknown speed or course as negative, and Android as exactly 0. */
+function reported(value: number | null): number | null {
+  if (value === null || value < 0) return null;
+  return Platform.OS === "android" && value === 0 ? null : value;
 }
 
+/** From the latest fix that is at least 5 s back and clearly somewhere else. */
 function derivedMotion(fix: NavFix, recent: NavFix[]): Motion {
-  const earlier = recent.findLast(({ timeMs }) => fix.timeMs - timeMs >= MIN_DERIVING_GAP_MS);
-  if (!earlier || isFixStale(earlier, fix.timeMs)) return UNKNOWN_MOTION;
-  // A boat at speed can stay inside a wide accuracy circle, and must not read as stopped.
-  if (isWeak(fix) || isWeak(earlier)) return UNKNOWN_MOTION;
+  const legs = recent
+    .filter((from) => fix.timeMs - from.timeMs >= MIN_DERIVING_GAP_MS)
+    .filter((from) => !isFixStale(from, fix.timeMs) && !isWeak(from) && !isWeak(fix))
+    .map((from) => ({
+      from,
+      movedM: distanceM(from, fix),
+      errorM: Math.max(from.accuracyM ?? 0, fix.accuracyM ?? 0),
+      elapsedS: (fix.timeMs - from.timeMs) / SECOND_MS,
+    }));
 
-  const movedM = distanceM(earlier, fix);
-  if (movedM <= Math.max(fix.accuracyM ?? 0, earlier.accuracyM ?? 0)) return STILL;
-  const elapsedS = (fix.timeMs - earlier.timeMs) / SECOND_MS;
-  return { speedMps: movedM / elapsedS, courseDeg: bearingDeg(earlier, fix) };
+  for (const { from, movedM, errorM, elapsedS } of legs.toReversed()) {
+    if (movedM > errorM) return { speedMps: movedM / elapsedS, courseDeg: bearingDeg(from, fix) };
+    if (errorM / elapsedS <= HIDDEN_SPEED_MPS) return STILL;
+  }
+  return UNKNOWN_MOTION;
 }

@@ -1,14 +1,13 @@
 import type { WeatherSnapshot } from "@fairlead/core/api/weather";
-import { distanceM, type LatLon } from "@fairlead/core/geo";
+import type { LatLon } from "@fairlead/core/geo";
 import { weatherRequest } from "@/api/requests";
 import { useAnswer, type AnswerState } from "@/api/useAnswer";
 import { useWeatherPlace } from "@/locations/useWeatherPlace";
+import { useIsBoatNear } from "@/position/boat";
+import { HERE } from "@/storage/savedAnswers";
 import { useMinute } from "@/time/clock";
 import { useTimeFormat } from "@/time/timeFormat";
 import { forecastAt, type Forecast } from "@/weather/forecastAt";
-
-/** Within this of the boat, weather saved for an earlier position is still the boat's weather. */
-const SAME_WEATHER_M = 10_000;
 
 export interface Report extends Forecast {
   snapshot: WeatherSnapshot;
@@ -30,6 +29,7 @@ interface Weather {
 export function useWeather(): Weather {
   const place = useWeatherPlace();
   const state = useAnswer(weatherRequest(place));
+  const isBoatNear = useIsBoatNear(state.answer?.position);
   const nowMs = useMinute();
   const format = useTimeFormat(state.answer?.data.timeZone);
 
@@ -38,7 +38,7 @@ export function useWeather(): Weather {
 
   const { data: snapshot, position, fetchedAtMs } = state.answer;
   const forecast = forecastAt(snapshot, fetchedAtMs, nowMs);
-  const isLeftBehind = !place.position || distanceM(place.position, position) > SAME_WEATHER_M;
+  const isLeftBehind = place.id === HERE && !isBoatNear;
   return {
     ...weather,
     name: isLeftBehind ? "Earlier position" : place.name,

@@ -10,7 +10,7 @@ import { WeatherSpotForm } from "@/addLocation/components/WeatherSpotForm";
 import { unnamedSpot } from "@/addLocation/spot";
 import { useMapFocus } from "@/map/useMapFocus";
 import { showNotice } from "@/notice";
-import { boat, isBlocked, useAccess, useArea } from "@/position/boat";
+import { boat, isBlocked, useAccess, useArea, useIsBoatNear } from "@/position/boat";
 import { useLocationRemedy } from "@/position/useLocationRemedy";
 import { ActionButton, IconButton } from "@/ui/buttons";
 import { Field } from "@/ui/Field";
@@ -84,11 +84,12 @@ export function AddLocationScreen(): ReactNode {
 
 function UseCurrentPosition({ onChoose }: { onChoose: (spot: Place) => void }): ReactNode {
   const access = useAccess();
+  const isLocated = useIsBoatNear(useArea());
   const remedy = useLocationRemedy();
 
   function choose(): void {
     if (isBlocked(access)) remedy.onPress();
-    else if (boat.fix) onChoose(unnamedSpot(boat.fix));
+    else if (boat.fix && isLocated) onChoose(unnamedSpot(boat.fix));
     else showNotice("Still looking for GPS");
   }
 

@@ -9,7 +9,7 @@ import { RADIUS } from "@/theme/metrics";
 import { heightRangeM } from "@/tides/curveLayout";
 import { useTimeFormat } from "@/time/timeFormat";
 import { Card } from "@/ui/Card";
-import { dotted } from "@/ui/phrases";
+import { dotted, unbroken } from "@/ui/phrases";
 import { Icon } from "@/ui/Icon";
 import { Row } from "@/ui/Row";
 import { Caption, Text } from "@/ui/Text";
@@ -35,7 +35,7 @@ export function StationRow({ station, number, from, isSaved, nowMs, onAdd }: Pro
   const where = dotted(station.context, units.way(from, station));
   const what = dotted(
     `Range ${spell(units.tide(highestM - lowestM))}`,
-    high && `high ${format.time(high.timeMs)}${format.zoneIfForeign(high.timeMs)}`,
+    high && unbroken(`high ${format.time(high.timeMs)}${format.zoneIfForeign(high.timeMs)}`),
   );
 
   return (

@@ -17,7 +17,7 @@ function openAlerts(): void {
 
 /** The most severe alert, or else one quiet line on why there is none. */
 export function AlertBanner(): ReactNode {
-  const { alerts, check, zone, nowMs } = useAlerts();
+  const { alerts, check, onlyAt, zone, nowMs } = useAlerts();
   const format = useTimeFormat(zone);
   const [worst] = alerts;
 
@@ -41,6 +41,7 @@ export function AlertBanner(): ReactNode {
   const endMs = Math.max(...sameEvent.map(({ expires }) => Date.parse(expires)));
   const end = format.near(endMs, nowMs) + format.zoneIfForeign(endMs);
   const period = startMs > nowMs ? `${format.near(startMs, nowMs)} to ${end}` : `Until ${end}`;
+  const place = onlyAt(worst.event);
   const otherEvents = new Set(alerts.map(({ event }) => event)).size - 1;
 
   return (
@@ -49,7 +50,7 @@ export function AlertBanner(): ReactNode {
       icon="alert"
       title={worst.event}
       detail={dotted(
-        period,
+        place ? `${period} at ${place}` : period,
         otherEvents > 0 && `${otherEvents} more`,
         check.status === "failed" && "couldn't check for newer",
       )}

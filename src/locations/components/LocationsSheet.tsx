@@ -11,7 +11,6 @@ import {
   type LocationKind,
 } from "@/locations/savedLocations";
 import { useSlots } from "@/locations/useSlots";
-import { useArea } from "@/position/boat";
 import { RowsCard } from "@/ui/Card";
 import { Deletable } from "@/ui/Deletable";
 import { Row } from "@/ui/Row";
@@ -32,7 +31,6 @@ interface Props {
 export function LocationsSheet({ kind, title, shownId, pinned, children }: Props): ReactNode {
   const saved = useSavedLocations(kind);
   const { status } = useSnapshot(savedLocations.state);
-  const hasPosition = useArea() !== null;
   const { used, limit } = useSlots(kind);
   return (
     <Sheet title={title} ground="bg">
@@ -56,8 +54,7 @@ export function LocationsSheet({ kind, title, shownId, pinned, children }: Props
                   <ChoiceRow
                     icon="pin"
                     title={location.name}
-                    aside={location.region}
-                    detail={hasPosition && <PlaceDetail place={location} />}
+                    detail={<PlaceDetail lead={location.region ?? "Saved"} place={location} />}
                     isChosen={location.id === shownId}
                     onChoose={() => chooseLocation(kind, location.id)}
                   />

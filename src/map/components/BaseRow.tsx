@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { LargeNumber } from "@/help/components/LargeNumber";
 import { usePhoneLink } from "@/help/hooks/usePhoneLink";
 import { telLink } from "@/help/phoneLinks";
-import { useFix } from "@/position/boat";
+import { useGoodFix } from "@/position/boat";
 import { useIsNarrow } from "@/theme/metrics";
 import { ActionButton } from "@/ui/buttons";
 import { Row } from "@/ui/Row";
@@ -31,7 +31,7 @@ export function BaseRow({ base }: { base: ProviderBase }): ReactNode {
 }
 
 function BaseDetail({ base }: { base: ProviderBase }): ReactNode {
-  const fix = useFix();
+  const fix = useGoodFix();
   const units = useUnits();
   return `${fix ? units.way(fix, base) : base.region}\n${formatPhone(base.phone)}`.trim();
 }

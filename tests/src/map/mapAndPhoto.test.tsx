@@ -8,6 +8,13 @@ describe("bases", () => {
     expect(screen.getByText("4.2 nm NE (401) 555-0117")).toBeOnTheScreen();
   });
 
+  it("give no distance from a stale fix", async () => {
+    const { phone } = await openApp("/bases");
+    phone.seesSatellites = false;
+    await wait(31_000);
+    expect(screen.queryByText(/ nm /)).toBeNull();
+  });
+
   it("can be called from their marker", async () => {
     const map = recordingMap();
     const { phone } = await openApp("/map", { services: map.services });
