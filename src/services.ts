@@ -21,7 +21,7 @@ export interface Services {
   push: PushGateway | null;
 }
 
-export interface Config {
+interface Config {
   apiUrl: string;
   dispatchPhone: string;
   dispatchSms: string;
@@ -88,7 +88,7 @@ export interface CompassSensor {
   watchField(onField: (field: { x: number; y: number; z: number }) => void): Subscription;
 }
 
-export interface Links {
+interface Links {
   openURL(url: string): Promise<unknown>;
   openSettings(): Promise<void>;
 }

@@ -28,6 +28,8 @@ export function AppFrame(): ReactNode {
               <Stack
                 screenOptions={({ route }) => ({
                   headerShown: false,
+                  // Or on iOS a drag along a chart or a map would close the screen.
+                  fullScreenGestureEnabled: false,
                   ...(SHEET_ROUTES.includes(route.name) && SHEET_OPTIONS),
                 })}
                 screenLayout={({ route, children }) => (

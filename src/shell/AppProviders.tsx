@@ -6,6 +6,7 @@ import { queryClient } from "@/api/queryClient";
 import { ServicesContext, type Services } from "@/services";
 import { startup } from "@/shell/launch";
 import { PaletteProvider } from "@/theme/PaletteProvider";
+import { TextScaleProvider } from "@/theme/TextScaleProvider";
 
 interface Props {
   services: Services;
@@ -18,7 +19,9 @@ export function AppProviders({ services, children }: Props): ReactNode {
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
         <PaletteProvider isChoiceKnown={isReady}>
-          <GestureHandlerRootView>{children}</GestureHandlerRootView>
+          <TextScaleProvider>
+            <GestureHandlerRootView>{children}</GestureHandlerRootView>
+          </TextScaleProvider>
         </PaletteProvider>
       </QueryClientProvider>
     </ServicesContext>

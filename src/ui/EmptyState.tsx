@@ -21,13 +21,14 @@ interface Props extends Explanation {
 
 export function EmptyState({ icon, drawing, title, message, action }: Props): ReactNode {
   const { grounds } = usePalette();
-  const size = useIsNarrow() ? 88 : 128;
+  const isNarrow = useIsNarrow();
+  const size = isNarrow ? 72 : 128;
   return (
     <View style={styles.state}>
       <View style={[grounds.surface, styles.circle, { width: size, height: size }]}>
         {drawing ?? <Icon name={icon} size={size * 0.4} color="title" />}
       </View>
-      <Text role="heading" variant="title" align="center">
+      <Text role="heading" variant={isNarrow ? "heading" : "title"} align="center">
         {title}
       </Text>
       <Text color="ink2" align="center" style={styles.message}>

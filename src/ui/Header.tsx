@@ -24,6 +24,7 @@ interface Props {
 
 export function Header({ title, hasBack, action }: Props): ReactNode {
   const isNarrow = useIsNarrow();
+  const narrowScale = hasBack ? 0.88 : 0.78;
   return (
     <Inline gap={0} style={[styles.header, { paddingLeft: hasBack ? 4 : 20 }]}>
       {hasBack && <IconButton icon="back" label="Back" onPress={goBack} />}
@@ -31,7 +32,7 @@ export function Header({ title, hasBack, action }: Props): ReactNode {
         role="heading"
         variant={hasBack ? "heading" : "title"}
         color={hasBack ? "ink" : "title"}
-        scale={isNarrow ? 0.88 : 1}
+        scale={isNarrow ? narrowScale : 1}
         style={styles.title}
       >
         {title}

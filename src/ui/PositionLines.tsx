@@ -11,8 +11,9 @@ import { TYPE, type Variant } from "@/theme/type";
 import { Text } from "@/ui/Text";
 
 // Widths in ems of Inter Bold. Its figures are all one width, so the longest line is known.
+// `adjustsFontSizeToFit` is no help: with a set line height, iOS can shrink the text to 4 pt.
 const DIGIT_EMS = 0.646;
-const LONGITUDE_EMS: Record<CoordinateFormat, number> = { ddm: 7.7, dd: 7.2, dms: 8.8 };
+const LONGITUDE_EMS: Record<CoordinateFormat, number> = { ddm: 7.7, dd: 7.4, dms: 9.1 };
 const FULL_HEMISPHERE_EMS = 2;
 
 interface Props {
@@ -46,7 +47,6 @@ export function PositionLines(props: Props): ReactNode {
           color={isStale ? "ink2" : "ink"}
           allowFontScaling={false}
           numberOfLines={1}
-          adjustsFontSizeToFit
           style={index === 0 && { marginLeft: latitudeIndent }}
         >
           {`${figures} ${spellsHemisphere ? hemisphere : hemisphere[0]}`}

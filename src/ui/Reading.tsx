@@ -20,6 +20,8 @@ interface Props {
 
 /** A value with its smaller unit on the same baseline. */
 export function Reading({ measure, variant, isOnHero, isStale, scale }: Props): ReactNode {
+  // "18.0 km/h" has to fit where "6.2 kn" does.
+  const isLong = measure.unit === "km/h" && variant !== "hero";
   const isQuiet = isStale || measure.value === UNKNOWN;
   const ink = isOnHero ? "heroInk" : "ink";
   const quietInk = isOnHero ? "heroInk2" : "ink2";
@@ -32,7 +34,12 @@ export function Reading({ measure, variant, isOnHero, isStale, scale }: Props): 
     >
       {measure.value}
       {measure.unit !== "" && (
-        <Text variant={UNIT_VARIANTS[variant] ?? "label"} weight={600} color={quietInk} isNested>
+        <Text
+          variant={isLong ? "label" : (UNIT_VARIANTS[variant] ?? "label")}
+          weight={600}
+          color={quietInk}
+          isNested
+        >
           {` ${measure.unit}`}
         </Text>
       )}

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from "expo-router/js-tabs";
 import { use, useMemo, type ReactNode } from "react";
-import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { Platform, ScrollView, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GAP, HELP_CLEARANCE, MARGIN } from "@/theme/metrics";
@@ -16,7 +16,8 @@ interface Props {
 export function Scroll({ children, contentStyle }: Props): ReactNode {
   const themeSwipe = use(ThemeSwipeContext);
   const scrolling = useMemo(() => {
-    const native = Gesture.Native();
+    // By default Android would end the scroll when the finger crosses the header.
+    const native = Gesture.Native().shouldCancelWhenOutside(false);
     return themeSwipe ? native.simultaneousWithExternalGesture(themeSwipe) : native;
   }, [themeSwipe]);
 
@@ -28,7 +29,9 @@ export function Scroll({ children, contentStyle }: Props): ReactNode {
   return (
     <GestureDetector gesture={scrolling} touchAction="pan-y">
       <ScrollView
-        style={{ marginBottom: keyboardHeight }}
+        // Each in its own way brings the focused field above the keyboard.
+        automaticallyAdjustKeyboardInsets
+        style={Platform.OS === "android" && { marginBottom: keyboardHeight }}
         contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
         keyboardShouldPersistTaps="handled"
         // The system draws these in white or gray, which night cannot have.

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps, type TextStyle } from "react-native";
 import { usePalette } from "@/theme/PaletteProvider";
 import type { ColorName } from "@/theme/palettes";
+import { useTextScale } from "@/theme/TextScaleProvider";
 import { FONT_FAMILIES, TYPE, type Variant, type Weight } from "@/theme/type";
 
 interface Props extends TextProps {
@@ -22,21 +23,26 @@ export function Text({
   align,
   scale = 1,
   isNested,
+  allowFontScaling = true,
+  maxFontSizeMultiplier,
   style,
   ...rest
 }: Props): ReactNode {
   const { colors } = usePalette();
   const type = TYPE[variant];
+  // Scaled here, because Android would enlarge line height and letter spacing past the limit.
+  const enlarged = Math.min(useTextScale(), maxFontSizeMultiplier ?? type.maxScale);
+  const factor = allowFontScaling ? scale * enlarged : scale;
   const typeStyle: TextStyle = {
     color: colors[color],
     fontFamily: FONT_FAMILIES[weight ?? type.weight],
-    fontSize: type.size * scale,
-    lineHeight: isNested ? undefined : type.line * scale,
-    letterSpacing: type.size * scale * type.tracking,
+    fontSize: type.size * factor,
+    lineHeight: isNested ? undefined : type.line * factor,
+    letterSpacing: type.size * factor * type.tracking,
     fontVariant: ["tabular-nums"],
     textAlign: align,
   };
-  return <NativeText maxFontSizeMultiplier={type.maxScale} style={[typeStyle, style]} {...rest} />;
+  return <NativeText allowFontScaling={false} style={[typeStyle, style]} {...rest} />;
 }
 
 /** Small, quiet text: labels, details and footers. */

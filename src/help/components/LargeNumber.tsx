@@ -18,7 +18,7 @@ export function LargeNumber({ lead, phone }: { lead: string; phone: string }): R
       <Caption weight={600} align="center">
         {lead}
       </Caption>
-      <Text variant="position" scale={scale} align="center" numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="position" scale={scale} align="center">
         {number}
       </Text>
     </View>

@@ -36,7 +36,8 @@ export function Scrubber({ label, onScrub, onStep, style, children }: Props): Re
       <View
         collapsable={false}
         accessible
-        role="slider"
+        // VoiceOver does not treat `role="slider"` as adjustable.
+        accessibilityRole="adjustable"
         aria-label={label}
         accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
         onAccessibilityAction={({ nativeEvent }) =>

@@ -17,7 +17,7 @@ export function WeatherLocationsSheet(): ReactNode {
       <ChoiceRow
         icon="locate"
         title={CURRENT_POSITION}
-        detail={hasNoLocation ? "Needs your location" : "Moves with you · not saved"}
+        detail={hasNoLocation ? "Needs your location" : "Moves with you"}
         isChosen={shownId === HERE}
         onChoose={() => chooseLocation("weather", HERE)}
       />

@@ -31,7 +31,7 @@ export function WindHero({ report, hour }: { report: Report; hour: WeatherHour }
       )}
       <Inline gap={4}>
         <Fill>
-          <Text variant="heading" color="heroInk">
+          <Text variant={isNarrow ? "body" : "heading"} weight={700} color="heroInk">
             {windFromText(hour.windDeg)}
           </Text>
           <Reading
