@@ -12,11 +12,13 @@ import { limitRate, limitUrlLength } from "./http/limits";
 import { logRequests } from "./http/logging";
 import { placeRoutes } from "./places/route";
 import { radarRoutes } from "./radar/route";
-import { DEFAULT_RATE_LIMIT_PER_MINUTE, type Settings } from "./settings";
+import { DEFAULT_RATE_LIMIT_PER_MINUTE, type ServerSettings } from "./settings";
 import { tideRoutes } from "./tides/route";
 import { weatherRoutes } from "./weather/route";
 
-export interface AppOptions extends Partial<Pick<Settings, "trustProxy" | "rateLimitPerMinute">> {
+export interface AppOptions extends Partial<
+  Pick<ServerSettings, "trustProxy" | "rateLimitPerMinute">
+> {
   database: Database;
   clock: Clock;
   log: Logger;

@@ -1,7 +1,7 @@
 import type { Sequelize, Transaction } from "sequelize";
 
 /** A refusal whose message is written for the operator: it names the file and the cause. */
-export class ImportError extends Error {}
+export class ImportRefusal extends Error {}
 
 /**
  * Runs `work` in a transaction that holds the lock for one kind of data. A second import of that

@@ -50,7 +50,7 @@ const environmentSchema = z.object({
   RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1e9).default(DEFAULT_RATE_LIMIT_PER_MINUTE),
 });
 
-export interface Settings {
+export interface ServerSettings {
   databaseUrl: string;
   port: number;
   /** Without one, the server listens on every address. */
@@ -61,7 +61,7 @@ export interface Settings {
 }
 
 /** Reads the settings, or throws an error that names each bad one. A blank one counts as unset. */
-export function readSettings(env: Record<string, string | undefined>): Settings {
+export function readSettings(env: Record<string, string | undefined>): ServerSettings {
   const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value !== ""));
   const { data, error } = environmentSchema.safeParse(given);
   if (error) {

@@ -1,5 +1,5 @@
 import { openDatabase } from "@fairlead/server/database";
-import { hasPendingMigrations, migrateSchema } from "@fairlead/server/migrations/index";
+import { migrateSchema, requireMigrated } from "@fairlead/server/migrations/index";
 import { randomUUID } from "node:crypto";
 import { createDatabaseIfMissing, dropDatabase, localDatabaseUrl } from "../../dev/database";
 
@@ -17,10 +17,13 @@ afterEach(async () => {
   await dropDatabase(url);
 });
 
-it("has migrations pending until they are run", async () => {
-  expect(await hasPendingMigrations(sequelize)).toBe(true);
+it("refuses a database that has not been migrated", async () => {
+  await expect(requireMigrated(sequelize)).rejects.toThrow("npm run migrate");
+});
+
+it("takes a database that has been migrated", async () => {
   await migrateSchema(sequelize);
-  expect(await hasPendingMigrations(sequelize)).toBe(false);
+  await expect(requireMigrated(sequelize)).resolves.toBeUndefined();
 });
 
 it("runs each migration once when two instances are deployed together", async () => {

@@ -1,5 +1,5 @@
 import type { ImportContext } from "../context";
-import { ImportError } from "../imports";
+import { ImportRefusal } from "../imports";
 import { parseFeatures, parseFile, type Warn } from "./formats/file";
 import { zoneFeatureSchema } from "./formats/zoneGeoJson";
 import { storeZones, type Zone } from "./store";
@@ -13,7 +13,7 @@ export async function importZones(files: string[], context: ImportContext): Prom
     const { items } = await parseFile(file, FILE_LIMIT_MB, (text) =>
       parseFeatures(text, "zones", zoneFeatureSchema, warn),
     );
-    if (items.length === 0) throw new ImportError(`${file}: it holds no zones.`);
+    if (items.length === 0) throw new ImportRefusal(`${file}: it holds no zones.`);
     context.report(`Read ${file}.`);
     zonesByFile.push(items);
   }

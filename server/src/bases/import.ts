@@ -3,7 +3,7 @@ import { CsvError } from "csv-parse/sync";
 import { isUtf8 } from "node:buffer";
 import { readFile, stat } from "node:fs/promises";
 import type { ImportContext } from "../context";
-import { importAlone, ImportError } from "../imports";
+import { importAlone, ImportRefusal } from "../imports";
 import { toBases } from "./rows";
 import { readSheet } from "./sheet";
 
@@ -13,10 +13,11 @@ const FILE_LIMIT_MB = 1;
 /** Replaces the list of bases with those in the provider's spreadsheet. */
 export async function importBases(files: string[], { database }: ImportContext): Promise<string> {
   const [file, ...others] = files;
-  if (!file || others.length > 0) throw new ImportError("Give one file that holds all the bases.");
+  if (!file || others.length > 0)
+    throw new ImportRefusal("Give one file that holds all the bases.");
   const bases = await readBases(file).catch((error: unknown) => {
-    if (!(error instanceof ImportError || error instanceof CsvError)) throw error;
-    throw new ImportError(`${file}: ${error.message}`);
+    if (!(error instanceof ImportRefusal || error instanceof CsvError)) throw error;
+    throw new ImportRefusal(`${file}: ${error.message}`);
   });
   const replaced = await importAlone(database.sequelize, "bases", async (transaction) => {
     const count = await database.bases.destroy({ where: {}, transaction });
@@ -28,8 +29,8 @@ export async function importBases(files: string[], { database }: ImportContext):
 
 async function readBases(file: string): Promise<ProviderBase[]> {
   const { size } = await stat(file);
-  if (size > FILE_LIMIT_MB * 2 ** 20) throw new ImportError(`it is over ${FILE_LIMIT_MB} MB.`);
+  if (size > FILE_LIMIT_MB * 2 ** 20) throw new ImportRefusal(`it is over ${FILE_LIMIT_MB} MB.`);
   const bytes = await readFile(file);
-  if (!isUtf8(bytes)) throw new ImportError('it is not UTF-8 text. Save it as "CSV UTF-8".');
+  if (!isUtf8(bytes)) throw new ImportRefusal('it is not UTF-8 text. Save it as "CSV UTF-8".');
   return toBases(readSheet(new TextDecoder().decode(bytes)));
 }

@@ -2,7 +2,7 @@ import type { ProviderBase } from "@fairlead/core/api/bases";
 import { parseCoordinates } from "@fairlead/core/coordinates/parse";
 import { toDialable } from "@fairlead/core/phone";
 import { createHash } from "node:crypto";
-import { ImportError } from "../imports";
+import { ImportRefusal } from "../imports";
 import type { SheetRow } from "./sheet";
 
 const MAX_TEXT_LENGTH = 100;
@@ -13,7 +13,7 @@ const WEST_OF_GUAM_DEG = 144;
 
 /** Throws unless every row is a base, and then lists what is wrong with each that is not. */
 export function toBases(rows: SheetRow[]): ProviderBase[] {
-  if (rows.length === 0) throw new ImportError("it has headings but no bases.");
+  if (rows.length === 0) throw new ImportRefusal("it has headings but no bases.");
   const bases: ProviderBase[] = [];
   const faults: string[] = [];
   const rowNumberById = new Map<string, number>();
@@ -31,7 +31,7 @@ export function toBases(rows: SheetRow[]): ProviderBase[] {
   if (faults.length === 0) return bases;
   const listed = faults.slice(0, MOST_FAULTS_LISTED);
   if (faults.length > listed.length) listed.push(`and ${faults.length - listed.length} more rows.`);
-  throw new ImportError(listed.join("\n"));
+  throw new ImportRefusal(listed.join("\n"));
 }
 
 function readRow(row: SheetRow): ProviderBase | { fault: string } {

@@ -1,5 +1,5 @@
 import { parse } from "csv-parse/sync";
-import { ImportError } from "../imports";
+import { ImportRefusal } from "../imports";
 
 /** What a column may be headed, in lower-case letters only. */
 const HEADINGS = {
@@ -25,7 +25,8 @@ export function readSheet(text: string): SheetRow[] {
   const separator = SEPARATORS.find((each) => toCells(text, each, true).some(isHeadingRow));
   const rows = separator ? toCells(text, separator, false) : [];
   const headings = rows.find(isHeadingRow);
-  if (!headings) throw new ImportError("no row has the headings name, lat, lon, phone and region.");
+  if (!headings)
+    throw new ImportRefusal("no row has the headings name, lat, lon, phone and region.");
 
   const name = columnOf("name", headings);
   const lat = columnOf("lat", headings);
@@ -74,8 +75,8 @@ function isHeadingRow(cells: string[]): boolean {
 
 function columnOf(column: Column, headings: string[]): number {
   const [index, repeat] = indexesOf(HEADINGS[column], headings);
-  if (index === undefined) throw new ImportError(`no column is headed ${column}.`);
-  if (repeat !== undefined) throw new ImportError(`two columns are headed ${column}.`);
+  if (index === undefined) throw new ImportRefusal(`no column is headed ${column}.`);
+  if (repeat !== undefined) throw new ImportRefusal(`two columns are headed ${column}.`);
   return index;
 }
 

@@ -3,7 +3,7 @@ import { access, constants, stat } from "node:fs/promises";
 import { importAlerts } from "../alerts/importAlerts";
 import { importZones } from "../alerts/importZones";
 import { importBases } from "../bases/import";
-import { ImportError } from "../imports";
+import { ImportRefusal } from "../imports";
 import { importRadar } from "../radar/import";
 import { importForecast, importWaves } from "../weather/import";
 import { runImport } from "./runImport";
@@ -20,11 +20,12 @@ const IMPORTS = [
 async function requireFile(file: string): Promise<void> {
   await access(file, constants.R_OK).catch(({ code }: NodeJS.ErrnoException) => {
     const cause = code === "ENOENT" ? "there is no such file" : `it cannot be read (${code})`;
-    throw new ImportError(`${file}: ${cause}.`);
+    throw new ImportRefusal(`${file}: ${cause}.`);
   });
   const found = await stat(file);
-  if (found.isDirectory()) throw new ImportError(`${file}: it is a folder. Name the files in it.`);
-  if (!found.isFile()) throw new ImportError(`${file}: it is not a file. Save it as one first.`);
+  if (found.isDirectory())
+    throw new ImportRefusal(`${file}: it is a folder. Name the files in it.`);
+  if (!found.isFile()) throw new ImportRefusal(`${file}: it is not a file. Save it as one first.`);
 }
 
 program

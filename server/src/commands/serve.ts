@@ -4,18 +4,16 @@ import { pino } from "pino";
 import { createApp } from "../app";
 import { withDatabase, type Database } from "../database";
 import { drain, listen } from "../http/listen";
-import { hasPendingMigrations } from "../migrations";
-import { exitOnSettingsError, readSettings, SettingsError, type Settings } from "../settings";
+import { requireMigrated } from "../migrations";
+import { exitOnSettingsError, readSettings, type ServerSettings } from "../settings";
 
 /** A route's queries take milliseconds. Past this, a 503 serves the boater better than a wait. */
 const DATABASE_TIMEOUT_MS = 2 * SECOND_MS;
 /** The app gives up on a request after this long, so nobody is still waiting. */
 const DRAIN_DEADLINE_MS = 10 * SECOND_MS;
 
-async function serve(database: Database, settings: Settings): Promise<void> {
-  if (await hasPendingMigrations(database.sequelize)) {
-    throw new SettingsError("The database is not up to date. Run `npm run migrate` first.");
-  }
+async function serve(database: Database, settings: ServerSettings): Promise<void> {
+  await requireMigrated(database.sequelize);
   const { logLevel, trustProxy, rateLimitPerMinute } = settings;
   const log = pino({ level: logLevel });
   const app = createApp({ database, clock: Date.now, log, trustProxy, rateLimitPerMinute });

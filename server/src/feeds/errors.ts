@@ -1,7 +1,7 @@
-import { ImportError } from "../imports";
+import { ImportRefusal } from "../imports";
 
 /** The feed's server failed, or sent something that is not the data asked for. */
-export class FeedError extends ImportError {}
+export class FeedError extends ImportRefusal {}
 
 /** What was asked for is not there, or not all there. For a model run, that is normal for hours. */
 export class NotPublishedError extends FeedError {}

@@ -1,6 +1,6 @@
 import { spawn } from "node:child_process";
 import type { FileHandle } from "node:fs/promises";
-import { ImportError } from "../imports";
+import { ImportRefusal } from "../imports";
 
 /** The name by which a tool reads the call's `input`. */
 export const INPUT_PATH = "-";
@@ -19,7 +19,7 @@ interface ToolCall {
 /** Returns what the tool printed. It also prints errors when all is well: only its exit counts. */
 export function runEcCodes({ tool, args, file, input, output }: ToolCall): Promise<string> {
   return new Promise((resolve, reject) => {
-    const refuse = (cause: string): void => reject(new ImportError(`${file}: ${cause}`));
+    const refuse = (cause: string): void => reject(new ImportRefusal(`${file}: ${cause}`));
     const child = spawn(tool, args, { stdio: ["pipe", "pipe", "pipe", output?.fd ?? "ignore"] });
     let printed = "";
     let complaints = "";

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { ImportError } from "../imports";
+import { ImportRefusal } from "../imports";
 
 /** A national radar mosaic has 24.5 million cells, and ecCodes takes 600 MB to unpack it. */
 const MAX_CELLS = 30_000_000;
@@ -42,19 +42,19 @@ export function describeGrid(file: string, keys: z.infer<typeof gridKeysSchema>)
     scanningMode,
   } = keys;
   if (scanningMode !== NORTH_TO_SOUTH && scanningMode !== SOUTH_TO_NORTH) {
-    throw new ImportError(
+    throw new ImportRefusal(
       `${file}: its scanning mode is ${scanningMode}. Only rows that run west to east are read.`,
     );
   }
   if (rows < 2 || columns < 2 || rows * columns > MAX_CELLS) {
-    throw new ImportError(
+    throw new ImportRefusal(
       `${file}: its grid is ${columns} × ${rows}. The limits are 2 × 2 and ${MAX_CELLS} cells.`,
     );
   }
   const northLat = scanningMode === SOUTH_TO_NORTH ? lastLat : firstLat;
   const southLat = scanningMode === SOUTH_TO_NORTH ? firstLat : lastLat;
   if (northLat <= southLat) {
-    throw new ImportError(`${file}: its grid's corners contradict the order of its rows.`);
+    throw new ImportRefusal(`${file}: its grid's corners contradict the order of its rows.`);
   }
   const widthDeg = lastLon > firstLon ? lastLon - firstLon : lastLon + 360 - firstLon;
   return {

@@ -1,6 +1,6 @@
 import { resolve } from "node:path";
 import { z } from "zod";
-import { ImportError } from "../imports";
+import { ImportRefusal } from "../imports";
 import { runEcCodes } from "./ecCodes";
 import { describeGrid, gridKeysSchema, SOUTH_TO_NORTH, type Grid } from "./grid";
 
@@ -70,7 +70,7 @@ const KEYS = Object.keys({ ...messageKeysSchema.shape, ...fieldKeysSchema.shape 
   .join(",");
 
 /**
- * Describes a file's fields without unpacking them. Throws an ImportError for anything but whole
+ * Describes a file's fields without unpacking them. Throws an ImportRefusal for anything but whole
  * GRIB2 messages on regular latitude/longitude grids.
  */
 export async function listFields(file: string): Promise<GribField[]> {
@@ -113,7 +113,7 @@ async function listKeys(file: string): Promise<z.infer<typeof messageKeysSchema>
   const printed = await runEcCodes({ tool: "grib_ls", args, file });
   // With no messages the tool succeeds, and older versions print broken JSON.
   if (!printed.includes('"edition"')) {
-    throw new ImportError(
+    throw new ImportRefusal(
       `${file}: it is not GRIB. It may be empty, or a web server's error page.`,
     );
   }
@@ -122,10 +122,10 @@ async function listKeys(file: string): Promise<z.infer<typeof messageKeysSchema>
 
 function refuseOtherFormats(file: string, keys: z.infer<typeof messageKeysSchema>): void {
   if (keys.edition !== 2) {
-    throw new ImportError(`${file}: it is GRIB edition ${keys.edition}. Only edition 2 is read.`);
+    throw new ImportRefusal(`${file}: it is GRIB edition ${keys.edition}. Only edition 2 is read.`);
   }
   if (keys.gridType !== "regular_ll") {
-    throw new ImportError(
+    throw new ImportRefusal(
       `${file}: its grid is "${keys.gridType}". Only regular latitude/longitude grids are read.`,
     );
   }
@@ -135,7 +135,7 @@ function parseFieldKeys(file: string, entry: unknown): z.infer<typeof fieldKeysS
   const result = fieldKeysSchema.safeParse(entry);
   if (result.success) return result.data;
   const names = result.error.issues.map((issue) => issue.path.join("."));
-  throw new ImportError(`${file}: one of its fields has no ${names.join(", ")}.`);
+  throw new ImportRefusal(`${file}: one of its fields has no ${names.join(", ")}.`);
 }
 
 /** From ecCodes' YYYYMMDD and HHMM. */

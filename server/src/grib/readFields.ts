@@ -1,7 +1,7 @@
 import { createReadStream } from "node:fs";
 import type { FileHandle } from "node:fs/promises";
 import { pMapIterable } from "p-map";
-import { ImportError } from "../imports";
+import { ImportRefusal } from "../imports";
 import { INPUT_PATH, OUTPUT_PATH, runEcCodes } from "./ecCodes";
 import type { Grid } from "./grid";
 import type { GribField } from "./listFields";
@@ -104,11 +104,11 @@ async function readValues(
   const values = new Float32Array(grid.rows * grid.columns);
   const bytes = Buffer.from(values.buffer);
   if (range?.length !== bytes.length) {
-    throw new ImportError(`${file}: it is damaged. A field's values do not fill its grid.`);
+    throw new ImportRefusal(`${file}: it is damaged. A field's values do not fill its grid.`);
   }
   const { bytesRead } = await output.read(bytes, 0, bytes.length, range.start);
   if (bytesRead < bytes.length) {
-    throw new ImportError(`${file}: only part of a field was unpacked. The disk may be full.`);
+    throw new ImportRefusal(`${file}: only part of a field was unpacked. The disk may be full.`);
   }
   bytes.swap32();
   if (packed.isSouthToNorth) reverseRows(values, grid);

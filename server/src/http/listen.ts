@@ -1,7 +1,7 @@
 import { SECOND_MS } from "@fairlead/core/time/durations";
 import { once } from "node:events";
 import { createServer, type RequestListener, type Server } from "node:http";
-import { SettingsError, type Settings } from "../settings";
+import { SettingsError, type ServerSettings } from "../settings";
 
 /** Longer than a load balancer's usual minute, so that it never reuses a socket that we closed. */
 const KEEP_ALIVE_MS = 65 * SECOND_MS;
@@ -9,7 +9,7 @@ const IDLE_SWEEP_MS = 50;
 
 export async function listen(
   app: RequestListener,
-  { port, host }: Pick<Settings, "port" | "host">,
+  { port, host }: Pick<ServerSettings, "port" | "host">,
 ): Promise<Server> {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app).listen(port, host);
   await once(server, "listening").catch((error: NodeJS.ErrnoException) => {

@@ -29,4 +29,12 @@ export async function up(tables: QueryInterface, transaction: Transaction): Prom
     },
     { transaction },
   );
+  await tables.createTable(
+    "radar_downloads",
+    {
+      frame_at: { type: DataTypes.DATE, primaryKey: true },
+      conditions: { type: DataTypes.JSON, allowNull: false },
+    },
+    { transaction },
+  );
 }

@@ -1,6 +1,7 @@
 import type { Sequelize } from "sequelize";
 import { SequelizeStorage, Umzug } from "umzug";
 import { importAlone } from "../imports";
+import { SettingsError } from "../settings";
 import * as stations from "./001-stations";
 import * as places from "./002-places";
 import * as forecasts from "./003-forecasts";
@@ -24,9 +25,11 @@ export async function migrateSchema(sequelize: Sequelize): Promise<string[]> {
   return ran.map((migration) => migration.name);
 }
 
-export async function hasPendingMigrations(sequelize: Sequelize): Promise<boolean> {
+export async function requireMigrated(sequelize: Sequelize): Promise<void> {
   const pending = await migrator(sequelize).pending();
-  return pending.length > 0;
+  if (pending.length > 0) {
+    throw new SettingsError("The database is not up to date. Run `npm run migrate` first.");
+  }
 }
 
 function migrator(sequelize: Sequelize): Umzug {

@@ -1,12 +1,12 @@
 import { MINUTE_MS, toIso } from "@fairlead/core/time/durations";
-import { rm } from "node:fs/promises";
 import { join } from "node:path";
 import type { ImportContext } from "../context";
 import { listFields, type GribField } from "../grib/listFields";
 import { readFields } from "../grib/readFields";
-import { ImportError } from "../imports";
+import { ImportRefusal } from "../imports";
+import { makeScratchFolder, removeFolder } from "../scratchFolder";
 import { LOOP_MS } from "./frames";
-import { makeScratchFolder, writePlainCopy } from "./plainCopy";
+import { writePlainCopy } from "./plainCopy";
 import { storeFrames, type Mosaic } from "./store";
 
 /** Observed reflectivity in dBZ. What a forecast model simulates is not radar. */
@@ -41,26 +41,26 @@ export async function importRadar(files: string[], context: ImportContext): Prom
 
 /** Runs as `storeFrames` asks for each mosaic, and so under its lock. */
 async function* mosaicsIn(files: string[], context: ImportContext): AsyncGenerator<Mosaic> {
-  const folder = await makeScratchFolder(context.database);
+  const folder = await makeScratchFolder("radar", context.database);
   try {
     for (const file of files) {
       context.report(`Reading ${file}.`);
       yield await openMosaic(file, join(folder, "mosaic.grib2"), context.clock());
     }
   } finally {
-    await rm(folder, { recursive: true, force: true });
+    await removeFolder(folder);
   }
 }
 
 async function openMosaic(file: string, copy: string, nowMs: number): Promise<Mosaic> {
   const nameTheOriginal = (error: unknown): never => {
-    if (!(error instanceof ImportError)) throw error;
-    throw new ImportError(error.message.split(copy).join(file));
+    if (!(error instanceof ImportRefusal)) throw error;
+    throw new ImportRefusal(error.message.split(copy).join(file));
   };
   await writePlainCopy(file, copy);
   const field = pickReflectivity(file, await listFields(copy).catch(nameTheOriginal));
   if (field.issuedAtMs > nowMs + CLOCK_SLACK_MS) {
-    throw new ImportError(`${file}: it is dated ${toIso(field.issuedAtMs)}, in the future.`);
+    throw new ImportRefusal(`${file}: it is dated ${toIso(field.issuedAtMs)}, in the future.`);
   }
   return {
     timeMs: field.issuedAtMs,
@@ -72,9 +72,9 @@ async function openMosaic(file: string, copy: string, nowMs: number): Promise<Mo
 
 function pickReflectivity(file: string, fields: GribField[]): GribField {
   const found = fields.filter(({ parameter }) => REFLECTIVITY_PARAMETERS.includes(parameter));
-  if (!found[0]) throw new ImportError(`${file}: it holds no radar reflectivity.`);
+  if (!found[0]) throw new ImportRefusal(`${file}: it holds no radar reflectivity.`);
   if (found.length > 1) {
-    throw new ImportError(`${file}: it holds ${found.length} mosaics. Give each its own file.`);
+    throw new ImportRefusal(`${file}: it holds ${found.length} mosaics. Give each its own file.`);
   }
   return found[0];
 }
@@ -83,7 +83,7 @@ async function readDbz(field: GribField): Promise<Float32Array> {
   for await (const { values } of readFields([field])) {
     if (!values.some((dbz) => dbz > HIGHEST_POSSIBLE_DBZ)) return values;
   }
-  throw new ImportError(
+  throw new ImportRefusal(
     `${field.file}: it is damaged, with values over ${HIGHEST_POSSIBLE_DBZ} dBZ.`,
   );
 }

@@ -6,7 +6,7 @@ import { z } from "zod";
 import type { RouteContext } from "../context";
 import type { Database } from "../database";
 import { IMPORTED_DATA_TTL_MS, type Answer } from "../http/answerCache";
-import { parseParameters } from "../http/query";
+import { parseParameters, wholeNumber } from "../http/query";
 import { LOOP_MS, loopFrames } from "./frames";
 import { NO_COVERAGE } from "./levels";
 import { paintPlainTile, type TilePictures } from "./paint";
@@ -15,21 +15,12 @@ import { MAX_ZOOM, TILE_SIZE } from "./tiles";
 const TILE_CACHE_BYTES = 16 * 1024 * 1024;
 const LATEST_TIME_MS = Date.UTC(9999, 0);
 
-function wholeNumber(highest: number): z.ZodType<number, string> {
-  const error = `must be a whole number from 0 to ${highest}`;
-  return z
-    .string()
-    .regex(/^\d+$/, error)
-    .transform(Number)
-    .pipe(z.number(error).max(highest, error));
-}
-
 const tileParameters = z.object({
-  time: wholeNumber(LATEST_TIME_MS),
+  time: wholeNumber(0, LATEST_TIME_MS),
   palette: z.enum(["day", "night"], "must be day or night"),
-  z: wholeNumber(MAX_ZOOM),
-  x: wholeNumber(2 ** MAX_ZOOM - 1),
-  y: wholeNumber(2 ** MAX_ZOOM - 1),
+  z: wholeNumber(0, MAX_ZOOM),
+  x: wholeNumber(0, 2 ** MAX_ZOOM - 1),
+  y: wholeNumber(0, 2 ** MAX_ZOOM - 1),
 });
 
 const tileOnTheMap = tileParameters.superRefine((tile, context) => {

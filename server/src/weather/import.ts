@@ -4,7 +4,7 @@ import pMap from "p-map";
 import type { ImportContext } from "../context";
 import { listFields } from "../grib/listFields";
 import { readFields } from "../grib/readFields";
-import { ImportError } from "../imports";
+import { ImportRefusal } from "../imports";
 import type { RunField } from "./bands";
 import { describeRun, hourOfRun } from "./describeRun";
 import type { NewRun } from "./model";
@@ -32,7 +32,7 @@ async function importRun(kind: RunKind, files: string[], context: ImportContext)
   const run = describeRun(kind, fields);
   const now = new Date(context.clock());
   if (run.issuedAt > now) {
-    throw new ImportError(
+    throw new ImportRefusal(
       `${fields[0].file}: ${nameOf(run)} is dated in the future. It is now ${now.toISOString()}.`,
     );
   }
@@ -66,7 +66,7 @@ async function findFields(
   if (first) return [first, ...rest];
   const required = VARIABLES[kind].filter((variable) => variable.isRequired);
   const labels = required.map((variable) => variable.label).join(" or ");
-  throw new ImportError(`${files.join(", ")}: there is no ${labels}.`);
+  throw new ImportRefusal(`${files.join(", ")}: there is no ${labels}.`);
 }
 
 async function* unpackFields(
@@ -87,7 +87,8 @@ function convertUnits(values: Float32Array, field: SelectedField): void {
   const { label, range, isRequired } = field.variable;
   const { factor = 1, offset = 0 } = field.encoding;
   const subject = `${field.file}: the ${label} at hour ${hourOfRun(field)}`;
-  if (isRequired && values.every(Number.isNaN)) throw new ImportError(`${subject} has no values.`);
+  if (isRequired && values.every(Number.isNaN))
+    throw new ImportRefusal(`${subject} has no values.`);
 
   const [lowest, highest] = range;
   const slack = (highest - lowest) * PACKING_SLACK;
@@ -95,7 +96,7 @@ function convertUnits(values: Float32Array, field: SelectedField): void {
     const given = values[cell] ?? NaN;
     const value = given * factor + offset;
     if (value < lowest - slack || value > highest + slack) {
-      throw new ImportError(`${subject} has the impossible value ${roundTo(given, 4)}.`);
+      throw new ImportRefusal(`${subject} has the impossible value ${roundTo(given, 4)}.`);
     }
     values[cell] = clamp(value, lowest, highest);
   }

@@ -1,4 +1,4 @@
-import { ImportError } from "@fairlead/server/imports";
+import { ImportRefusal } from "@fairlead/server/imports";
 import { importRadar } from "@fairlead/server/radar/import";
 import { spawnSync } from "node:child_process";
 import { readdirSync, readFileSync, truncateSync } from "node:fs";
@@ -63,7 +63,7 @@ describe("importing radar", () => {
   ])("stores nothing, names the bad file and says: %s", async (cause, makeFile) => {
     const file = makeFile();
     const refusal = await importFiles(mosaic({ dataTime: 1158 }), file).catch((error) => error);
-    expect(refusal).toBeInstanceOf(ImportError);
+    expect(refusal).toBeInstanceOf(ImportRefusal);
     expect(refusal.message).toMatch(new RegExp(`^${file}: .*${cause}`));
     expect(await listFrames()).toEqual([]);
   });

@@ -1,4 +1,4 @@
-import { ImportError } from "@fairlead/server/imports";
+import { ImportRefusal } from "@fairlead/server/imports";
 import { importForecast, importWaves } from "@fairlead/server/weather/import";
 import { spawnSync } from "node:child_process";
 import { mkdirSync, readdirSync, readFileSync } from "node:fs";
@@ -125,7 +125,7 @@ it.each([
 ])("refuses %s, and keeps the earlier run", async (_, makeFile, cause) => {
   const file = makeFile();
   const refusal = importFiles(file);
-  await expect(refusal).rejects.toBeInstanceOf(ImportError);
+  await expect(refusal).rejects.toBeInstanceOf(ImportRefusal);
   await expect(refusal).rejects.toThrow(`${file}: `);
   await expect(refusal).rejects.toThrow(cause);
   await expectFirstRunInService();

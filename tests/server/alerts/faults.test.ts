@@ -1,6 +1,6 @@
 import { alertsCheckedAt } from "@fairlead/server/alerts/checkedAt";
 import { importAlerts as importFiles } from "@fairlead/server/alerts/importAlerts";
-import { ImportError } from "@fairlead/server/imports";
+import { ImportRefusal } from "@fairlead/server/imports";
 import {
   alertFeature,
   cap,
@@ -52,7 +52,7 @@ describe("a refused import", () => {
     ["utf-8", Buffer.from(capWith({ headline: "Måløy" }), "latin1")],
   ])("names the file and says: %s", async (cause, content) => {
     const refusal = await importAlerts(content).catch((error) => error);
-    expect(refusal).toBeInstanceOf(ImportError);
+    expect(refusal).toBeInstanceOf(ImportRefusal);
     expect(refusal.message).toMatch(new RegExp(`download-\\d+: .*${cause}`));
     expect(await alertsCheckedAt(database)).toBeNull();
   });
@@ -66,7 +66,7 @@ describe("a refused import", () => {
   it("stores none of its good files, and leaves the earlier alerts and check", async () => {
     await importAlerts(collection(alertFeature()));
     setTime("2030-06-01T12:05:00Z");
-    await expect(importAlerts(collection(fog), "<html></html>")).rejects.toThrow(ImportError);
+    await expect(importAlerts(collection(fog), "<html></html>")).rejects.toThrow(ImportRefusal);
     expect(await answerAt()).toMatchObject({
       checkedAt: NOON,
       alerts: [{ event: "Gale Warning" }],

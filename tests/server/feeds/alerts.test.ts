@@ -1,5 +1,5 @@
 import { EventEmitter, once } from "node:events";
-import { existsSync, mkdirSync, readdirSync, writeFileSync } from "node:fs";
+import { existsSync, mkdirSync, writeFileSync } from "node:fs";
 import { dirname, join } from "node:path";
 import { gzipSync } from "node:zlib";
 import { setUpServer } from "../support/testServer";
@@ -154,12 +154,12 @@ describe("downloads", () => {
     const folder = await folderOfFailedFeed();
     mkdirSync(folder);
     writeFileSync(join(folder, "left-behind"), "");
-    let found;
+    let wasStillThere;
     source.intercept("/alerts", (_, response) => {
-      found = readdirSync(folder);
+      wasStillThere = existsSync(folder);
       response.send(GALE);
     });
     await source.feed("alerts");
-    expect(found).toEqual([]);
+    expect(wasStillThere).toBe(false);
   });
 });

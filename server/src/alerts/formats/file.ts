@@ -1,6 +1,6 @@
 import { readFile, stat } from "node:fs/promises";
 import { z } from "zod";
-import { ImportError } from "../../imports";
+import { ImportRefusal } from "../../imports";
 
 const BYTES_PER_MB = 1024 * 1024;
 
@@ -20,7 +20,7 @@ export async function parseFile<T>(
     if (text === "") throw new Error("it is empty.");
     return parse(text);
   } catch (cause) {
-    throw new ImportError(`${file}: ${messageOf(cause)}`, { cause });
+    throw new ImportRefusal(`${file}: ${messageOf(cause)}`, { cause });
   }
 }
 
