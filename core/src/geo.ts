@@ -16,6 +16,18 @@ export function bearingDeg(from: LatLon, to: LatLon): number {
   return getGreatCircleBearing(from, to);
 }
 
+export function nearestFirst<Place extends LatLon>(
+  places: Place[],
+  from: LatLon,
+  withinM = Infinity,
+): Place[] {
+  return places
+    .map((place) => ({ place, awayM: distanceM(from, place) }))
+    .filter(({ awayM }) => awayM <= withinM)
+    .sort((a, b) => a.awayM - b.awayM)
+    .map(({ place }) => place);
+}
+
 /** Into 0 ≤ degrees < 360. */
 export function wrapDeg(degrees: number): number {
   return ((degrees % 360) + 360) % 360;

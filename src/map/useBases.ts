@@ -1,5 +1,5 @@
 import type { BasesAnswer, ProviderBase } from "@fairlead/core/api/bases";
-import { distanceM } from "@fairlead/core/geo";
+import { nearestFirst } from "@fairlead/core/geo";
 import { basesRequest } from "@/api/requests";
 import { useAnswer, type AnswerState } from "@/api/useAnswer";
 import { useArea } from "@/position/boat";
@@ -8,7 +8,6 @@ import { useArea } from "@/position/boat";
 export function useBases(): { bases: ProviderBase[]; state: AnswerState<BasesAnswer> } {
   const state = useAnswer(basesRequest);
   const area = useArea();
-  const bases = [...(state.answer?.data.bases ?? [])];
-  if (area) bases.sort((a, b) => distanceM(area, a) - distanceM(area, b));
-  return { bases, state };
+  const bases = state.answer?.data.bases ?? [];
+  return { bases: area ? nearestFirst(bases, area) : bases, state };
 }

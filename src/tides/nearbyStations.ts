@@ -1,5 +1,5 @@
 import type { Station, StationsAnswer } from "@fairlead/core/api/tides";
-import { distanceM, type LatLon } from "@fairlead/core/geo";
+import { distanceM, nearestFirst, type LatLon } from "@fairlead/core/geo";
 import type { Answer } from "@/api/useAnswer";
 
 /** Past this a station may well be on other water. */
@@ -13,14 +13,6 @@ const ANSWER_HOLDS_M = 10_000;
 
 /** Farther from the last answer the phone cannot tell land from sea, and takes the sea's reach. */
 const SEA_REACH_M = 100_000;
-
-export function nearestFirst(stations: Station[], place: LatLon, withinM: number): Station[] {
-  return stations
-    .map((station) => ({ station, awayM: distanceM(place, station) }))
-    .filter(({ awayM }) => awayM <= withinM)
-    .sort((a, b) => a.awayM - b.awayM)
-    .map(({ station }) => station);
-}
 
 export function keepEarlierStations(
   fresh: StationsAnswer,

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import type { ListState } from "@/storage/storedList";
-import { RowsCard } from "@/ui/Card";
 import { EmptyState, Loading, type Explanation } from "@/ui/EmptyState";
+import { PagedRows } from "@/ui/PagedRows";
 
 interface Props<Row> {
   list: ListState<Row>;
@@ -22,5 +22,5 @@ export function StoredRows<Row>({ list, whenEmpty, renderRow }: Props<Row>): Rea
     );
   }
   if (list.rows.length === 0) return <EmptyState {...whenEmpty} />;
-  return <RowsCard>{list.rows.map(renderRow)}</RowsCard>;
+  return <PagedRows rows={list.rows} renderRow={renderRow} />;
 }

@@ -1,8 +1,9 @@
 import type { Station } from "@fairlead/core/api/tides";
+import { nearestFirst } from "@fairlead/core/geo";
 import { nearestTidesRequest, type Subject } from "@/api/requests";
 import { useAnswer } from "@/api/useAnswer";
 import { useStoredStations } from "@/tides/hooks/useNearbyStations";
-import { NEAR_STATION_M, nearestFirst } from "@/tides/nearbyStations";
+import { NEAR_STATION_M } from "@/tides/nearbyStations";
 
 /** The tide station by a weather location, if one is near. Offline, a stored one will do. */
 export function useLocalTideStation(place: Subject): Station | null {

@@ -1,8 +1,7 @@
-import { bearingDeg, distanceM } from "@fairlead/core/geo";
+import { bearingDeg, distanceM, nearestFirst } from "@fairlead/core/geo";
 import { METERS_PER_NAUTICAL_MILE } from "@fairlead/core/units";
 import type { NavFix } from "@/position/fix";
 import { useStoredStations } from "@/tides/hooks/useNearbyStations";
-import { nearestFirst } from "@/tides/nearbyStations";
 
 const LANDMARK_REACH_M = 15 * METERS_PER_NAUTICAL_MILE;
 

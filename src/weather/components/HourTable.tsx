@@ -2,7 +2,7 @@ import type { TimeZone } from "@fairlead/core/api/timeZone";
 import type { WeatherHour } from "@fairlead/core/api/weather";
 import type { LatLon } from "@fairlead/core/geo";
 import { isDark } from "@fairlead/core/sky";
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSettings } from "@/storage/settings";
 import { useIsNarrow } from "@/theme/metrics";
@@ -16,6 +16,9 @@ import { Gust } from "@/weather/components/Gust";
 import { WindArrow } from "@/weather/components/WindArrow";
 import { CONDITIONS, spokenHour, windPoint } from "@/weather/weatherWords";
 
+/** About this many rows fit under the charts. The rest are drawn just after the screen opens. */
+const FIRST_ROWS = 6;
+
 interface Props {
   hours: WeatherHour[];
   zone: TimeZone;
@@ -27,6 +30,7 @@ export function HourTable({ hours, zone, position }: Props): ReactNode {
   const units = useUnits();
   const format = useTimeFormat(zone);
   const isNarrow = useIsNarrow();
+  const shownHours = useDeferredValue(hours, hours.slice(0, FIRST_ROWS));
 
   return (
     <RowsCard style={isNarrow && styles.narrow}>
@@ -37,7 +41,7 @@ export function HourTable({ hours, zone, position }: Props): ReactNode {
         <Caption align="right" style={styles.gust}>{`Gust\n${speedUnit}`}</Caption>
         <Caption align="right" style={styles.waves}>{`Waves\n${heightUnit}`}</Caption>
       </Inline>
-      {hours.map((hour) => {
+      {shownHours.map((hour) => {
         const timeMs = Date.parse(hour.time);
         const sky = hour.condition && CONDITIONS[hour.condition];
         const skyIcon = sky?.nightIcon && isDark(position, timeMs) ? sky.nightIcon : sky?.icon;
