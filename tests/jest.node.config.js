@@ -9,5 +9,6 @@ module.exports = {
       { configFile: false, presets: [["@babel/preset-typescript", { allowDeclareFields: true }]] },
     ],
   },
+  maxWorkers: Math.min(require("node:os").availableParallelism(), 4),
   testTimeout: 60_000,
 };

@@ -16,6 +16,10 @@
       #root {
         display: flex;
       }
+      /* As on a phone, scroll bars take no width. */
+      * {
+        scrollbar-width: none;
+      }
     </style>
   </head>
   <body>

@@ -14,7 +14,8 @@ export function markerLook(
   { colors, grounds }: Palette,
 ): MarkerLook {
   const solid = { fill: grounds.selected.backgroundColor, edge: colors.heroInk };
-  if (kind === "pin") return { radius: 7, fill: colors.gust, edge: colors.surface, ringRadius: 0 };
+  // Hollow, because at night a solid dot would pass for the boat.
+  if (kind === "pin") return { radius: 7, fill: colors.surface, edge: colors.gust, ringRadius: 0 };
   if (kind === "station") return { radius: 13, ...solid, ringRadius: 0 };
   if (isSelected) return { radius: 20, ...solid, ringRadius: 6 };
   return { radius: 15, fill: colors.surface, edge: colors.title, ringRadius: 4.5 };

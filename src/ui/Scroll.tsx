@@ -4,6 +4,7 @@ import { Platform, ScrollView, StyleSheet, type StyleProp, type ViewStyle } from
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GAP, HELP_CLEARANCE, MARGIN } from "@/theme/metrics";
+import { usePalette } from "@/theme/PaletteProvider";
 import { ThemeSwipeContext } from "@/theme/themeSwipe";
 import { useKeyboardHeight } from "@/ui/useKeyboardHeight";
 
@@ -21,6 +22,7 @@ export function Scroll({ children, contentStyle }: Props): ReactNode {
     return themeSwipe ? native.simultaneousWithExternalGesture(themeSwipe) : native;
   }, [themeSwipe]);
 
+  const isDay = usePalette().name === "day";
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
@@ -35,8 +37,8 @@ export function Scroll({ children, contentStyle }: Props): ReactNode {
         contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
         keyboardShouldPersistTaps="handled"
         // The system draws these in white or gray, which night cannot have.
-        showsVerticalScrollIndicator={false}
-        overScrollMode="never"
+        showsVerticalScrollIndicator={isDay}
+        overScrollMode={isDay ? "auto" : "never"}
       >
         {children}
       </ScrollView>

@@ -7,7 +7,7 @@ import { groupedMemberNumber } from "@/help/memberNumber";
 import { useIsStale } from "@/position/boat";
 import type { NavFix } from "@/position/fix";
 import { useSettings } from "@/storage/settings";
-import { GAP } from "@/theme/metrics";
+import { GAP, useIsNarrow } from "@/theme/metrics";
 import { Icon, type IconName } from "@/ui/Icon";
 import { Fill, Inline, Rule } from "@/ui/layout";
 import { unbroken } from "@/ui/phrases";
@@ -56,6 +56,7 @@ interface FactProps {
 }
 
 function Fact({ icon, label, value, more }: FactProps): ReactNode {
+  const variant = useIsNarrow() ? "body" : "heading";
   if (!value && !more) return null;
   return (
     <>
@@ -64,7 +65,11 @@ function Fact({ icon, label, value, more }: FactProps): ReactNode {
         <Icon name={icon} />
         <Fill>
           <Caption>{label}</Caption>
-          {value ? <Text variant="heading">{value}</Text> : null}
+          {value ? (
+            <Text variant={variant} weight={700}>
+              {value}
+            </Text>
+          ) : null}
           {more ? <Text>{more}</Text> : null}
         </Fill>
       </Inline>

@@ -50,7 +50,7 @@ export function WeatherScreen(): ReactNode {
           tone="tint"
           icon="radar"
           title="Radar"
-          value="Last hour"
+          aside="Last hour"
           onPress={() => router.navigate("/radar")}
         />
         {report?.current && (

@@ -70,7 +70,7 @@ function Point({ icon, title, children }: PointProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  point: { flexDirection: "row", gap: 14, paddingHorizontal: 4 },
+  point: { flexDirection: "row", gap: 14, paddingHorizontal: 4, paddingTop: 6 },
   roomy: { paddingHorizontal: 8, paddingTop: GAP },
   actions: { gap: 10 },
 });
