@@ -10,7 +10,7 @@ import { createSampleApi } from "./sampleApi";
 const OUTPUT = resolve("dev/dist");
 
 /**
- * For browser tests and benchmarks: builds the preview as a release is built, and serves it beside
+ * For browser tests and benchmarks: makes a production build of the preview, and serves it beside
  * the API, on a database of its own. It returns the way to stop.
  */
 export async function serveBuiltPreview(): Promise<() => Promise<void>> {
@@ -19,7 +19,7 @@ export async function serveBuiltPreview(): Promise<() => Promise<void>> {
   const [api] = await Promise.all([
     createSampleApi(databaseUrl),
     runExpo(
-      ["export", "-p", "web", "--output-dir", OUTPUT],
+      ["export", "-p", "web", "--no-minify", "--output-dir", OUTPUT],
       {
         EXPO_PUBLIC_PREVIEW_API_PORT: String(port),
       },
