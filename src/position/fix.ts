@@ -11,7 +11,7 @@ const STANDING_STILL_MPS = 0.3;
 /** Fixes closer in time than this give a speed that is mostly position error. */
 const MIN_DERIVING_GAP_MS = 5 * SECOND_MS;
 
-/** Staying inside the accuracy circle counts as stopped once no more speed than this could hide there. */
+/** Staying inside the accuracy circle counts as stopped once it could hide no more speed than this. */
 const HIDDEN_SPEED_MPS = 1;
 
 /** GPS under open sky is within about 15 m. A fix much worse than that deserves a warning. */
