@@ -23,7 +23,7 @@ export function OfflineNotice({ state, zone }: Props): ReactNode {
     <Row
       tone="fill"
       icon="offline"
-      title={`As of ${format.past(answer.fetchedAtMs, nowMs)}`}
+      title={`As of ${format.past(answer.fetchedAtMs, nowMs)}${format.zoneIfForeign(answer.fetchedAtMs)}`}
       detail={`${cause} · saved ${agoText(nowMs - answer.fetchedAtMs)}`}
       trailing={
         <ActionButton
