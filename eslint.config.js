@@ -47,7 +47,7 @@ const MISSING_ON_HERMES = [
 module.exports = defineConfig([
   expo,
   { ignores: ["**/dist", "**/.expo", "ios", "android", "test-results"] },
-  { files: ["**/*.cjs"], languageOptions: { globals: { __dirname: "readonly" } } },
+  { files: ["**/*.config.{js,cjs}"], languageOptions: { globals: { __dirname: "readonly" } } },
   {
     rules: {
       "import/no-restricted-paths": ["error", { zones: IMPORT_ZONES }],
