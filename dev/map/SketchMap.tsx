@@ -1,3 +1,4 @@
+import type { LatLon } from "@fairlead/core/geo";
 import { clamp } from "@fairlead/core/numbers";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
@@ -41,6 +42,11 @@ export function SketchMap({
     if (tapped) onMarkerPress?.(tapped.id);
   }
 
+  function isInView(position: LatLon): boolean {
+    const { x, y } = projection.toPoint(position);
+    return x > -TOUCH && x < size.width + TOUCH && y > -TOUCH && y < size.height + TOUCH;
+  }
+
   const gestures = Gesture.Race(
     Gesture.Pan().runOnJS(true).maxPointers(1).onChange(drag),
     Gesture.Pinch()
@@ -66,9 +72,12 @@ export function SketchMap({
             <Coastline projection={projection}>
               {radar && <RadarTiles radar={radar} projection={projection} />}
             </Coastline>
-            {markers.toReversed().map((marker) => (
-              <MarkerMark key={marker.id} marker={marker} at={projection.toPoint(marker)} />
-            ))}
+            {markers
+              .filter(isInView)
+              .toReversed()
+              .map((marker) => (
+                <MarkerMark key={marker.id} marker={marker} at={projection.toPoint(marker)} />
+              ))}
             <BoatMark projection={projection} />
           </View>
         )}
