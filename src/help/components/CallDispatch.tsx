@@ -4,11 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
 import { LargeNumber } from "@/help/components/LargeNumber";
 import { deviceKind } from "@/help/deviceKind";
-import { recordHelpRequest } from "@/help/helpRequests";
-import { usePhoneLink } from "@/help/hooks/usePhoneLink";
+import { useHelpLink } from "@/help/hooks/useHelpLink";
 import { telLink } from "@/help/phoneLinks";
-import { logFailure } from "@/log";
-import { boat } from "@/position/boat";
 import { useServices } from "@/services";
 import { GAP, RADIUS, useIsNarrow } from "@/theme/metrics";
 import { Icon } from "@/ui/Icon";
@@ -19,21 +16,21 @@ import { Text } from "@/ui/Text";
 export function CallDispatch(): ReactNode {
   const { dispatchPhone } = useServices().config;
   const { canCall } = useSnapshot(deviceKind);
-  const dialer = usePhoneLink();
+  const dialer = useHelpLink("call");
   const isNarrow = useIsNarrow();
   const number = formatPhone(dispatchPhone);
-
-  function call(): void {
-    recordHelpRequest("call", boat.fix, Date.now()).catch(logFailure("Recording the call"));
-    dialer.open(telLink(dispatchPhone));
-  }
 
   return (
     <>
       {(dialer.didNotOpen || !canCall) && (
         <LargeNumber lead="Dial this number, or read it over VHF" phone={dispatchPhone} />
       )}
-      <Tap tone="help" aria-label={`Call dispatch, ${number}`} onPress={call} style={styles.button}>
+      <Tap
+        tone="help"
+        aria-label={`Call dispatch, ${number}`}
+        onPress={() => dialer.open(telLink(dispatchPhone))}
+        style={styles.button}
+      >
         <Icon name="callSolid" size={isNarrow ? 28 : 34} color="heroInk" />
         <View style={styles.words}>
           <Text variant="title" color="heroInk">

@@ -4,11 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { LargeNumber } from "@/help/components/LargeNumber";
 import { MaydayScript } from "@/help/components/MaydayScript";
-import { recordHelpRequest } from "@/help/helpRequests";
-import { usePhoneLink } from "@/help/hooks/usePhoneLink";
+import { useHelpLink } from "@/help/hooks/useHelpLink";
 import { telLink } from "@/help/phoneLinks";
-import { logFailure } from "@/log";
-import { boat } from "@/position/boat";
 import { BESIDE_HELP_PILL, GAP, RADIUS, TEXT_MARGIN, useIsNarrow } from "@/theme/metrics";
 import { ActionButton } from "@/ui/buttons";
 import { Card } from "@/ui/Card";
@@ -30,12 +27,7 @@ function close(): void {
 export function MaydaySheet(): ReactNode {
   const insets = useSafeAreaInsets();
   const isNarrow = useIsNarrow();
-  const dialer = usePhoneLink();
-
-  function callEmergency(): void {
-    recordHelpRequest("call", boat.fix, Date.now()).catch(logFailure("Recording the call"));
-    dialer.open(telLink(EMERGENCY_NUMBER));
-  }
+  const dialer = useHelpLink("call");
 
   return (
     <Sheet title="Mayday on VHF 16" hasBack onClose={close}>
@@ -62,7 +54,7 @@ export function MaydaySheet(): ReactNode {
         kind="outlined"
         icon={isNarrow ? undefined : "call"}
         label={`No radio? ${unbroken("Call 911")}`}
-        onPress={callEmergency}
+        onPress={() => dialer.open(telLink(EMERGENCY_NUMBER))}
         style={[styles.emergency, { marginBottom: insets.bottom + GAP - 2 }]}
       />
     </Sheet>

@@ -1,10 +1,8 @@
 import type { ReactNode } from "react";
 import { LargeNumber } from "@/help/components/LargeNumber";
-import { recordHelpRequest } from "@/help/helpRequests";
-import { usePhoneLink } from "@/help/hooks/usePhoneLink";
+import { useHelpLink } from "@/help/hooks/useHelpLink";
 import { smsLink } from "@/help/phoneLinks";
 import { positionMessage } from "@/help/positionMessage";
-import { logFailure } from "@/log";
 import { boat, useArea } from "@/position/boat";
 import { useServices } from "@/services";
 import { settings } from "@/storage/settings";
@@ -13,12 +11,10 @@ import { ActionButton } from "@/ui/buttons";
 export function TextDispatch(): ReactNode {
   const { dispatchSms } = useServices().config;
   const hasPosition = useArea() !== null;
-  const composer = usePhoneLink();
+  const composer = useHelpLink("sms");
 
   function text(): void {
-    const nowMs = Date.now();
-    recordHelpRequest("sms", boat.fix, nowMs).catch(logFailure("Recording the text"));
-    composer.open(smsLink(dispatchSms, positionMessage(boat.fix, settings, nowMs)));
+    composer.open(smsLink(dispatchSms, positionMessage(boat.fix, settings, Date.now())));
   }
 
   return (

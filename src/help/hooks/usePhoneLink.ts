@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useServices } from "@/services";
 
-interface PhoneLink {
+export interface PhoneLink {
   open: (url: string) => void;
   /** On iOS this may only mean that the boater pressed Cancel. */
   didNotOpen: boolean;
