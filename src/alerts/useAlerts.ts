@@ -6,7 +6,7 @@ import { pushed } from "@/alerts/pushNotices";
 import { alertsRequest, weatherRequest } from "@/api/requests";
 import { useAnswer, useSavedAnswer } from "@/api/useAnswer";
 import { useWeatherPlace } from "@/locations/useWeatherPlace";
-import { useArea, useIsBoatNear } from "@/position/boat";
+import { useArea, useIsBoatNear, useIsLocated } from "@/position/boat";
 import { HERE } from "@/storage/savedAnswers";
 import { useMinute } from "@/time/clock";
 
@@ -31,7 +31,7 @@ export function useAlerts(): Alerts {
   const atPlace = useAnswer(alertsRequest(place));
   const byPush = useSnapshot(pushed).alerts;
   const zone = useSavedAnswer(weatherRequest(place)).data?.data.timeZone;
-  const isLocated = useIsBoatNear(area);
+  const isLocated = useIsLocated();
   const isAnswerNear = useIsBoatNear(atBoat.answer?.position);
 
   const alertsOf = (state: typeof atBoat): WeatherAlert[] => state.answer?.data.alerts ?? [];

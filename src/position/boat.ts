@@ -46,13 +46,19 @@ export function useGoodFix(): NavFix | null {
   return useIsStale(fix) || fix?.isApproximate ? null : fix;
 }
 
+/** Whether the last fix is recent enough to say which waters the boat is in. */
+export function useIsLocated(): boolean {
+  const hasArea = useArea() !== null;
+  return useClock(
+    (nowMs) => hasArea && boat.fix !== null && nowMs - boat.fix.timeMs <= AREA_HOLDS_MS,
+  );
+}
+
 /** Whether data for a position can still be called the boat's own. */
 export function useIsBoatNear(position: LatLon | null | undefined): boolean {
   const area = useArea();
-  const isRecent = useClock(
-    (nowMs) => boat.fix !== null && nowMs - boat.fix.timeMs <= AREA_HOLDS_MS,
-  );
-  return isRecent && !!area && !!position && distanceM(area, position) <= SAME_WATERS_M;
+  const isLocated = useIsLocated();
+  return isLocated && !!area && !!position && distanceM(area, position) <= SAME_WATERS_M;
 }
 
 export function useAccess(): Access {

@@ -10,7 +10,7 @@ import { WeatherSpotForm } from "@/addLocation/components/WeatherSpotForm";
 import { unnamedSpot } from "@/addLocation/spot";
 import { useMapFocus } from "@/map/useMapFocus";
 import { showNotice } from "@/notice";
-import { boat, isBlocked, useAccess, useArea, useIsBoatNear } from "@/position/boat";
+import { boat, isBlocked, useAccess, useArea, useIsLocated } from "@/position/boat";
 import { useLocationRemedy } from "@/position/useLocationRemedy";
 import { ActionButton, IconButton } from "@/ui/buttons";
 import { Field } from "@/ui/Field";
@@ -84,7 +84,7 @@ export function AddLocationScreen(): ReactNode {
 
 function UseCurrentPosition({ onChoose }: { onChoose: (spot: Place) => void }): ReactNode {
   const access = useAccess();
-  const isLocated = useIsBoatNear(useArea());
+  const isLocated = useIsLocated();
   const remedy = useLocationRemedy();
 
   function choose(): void {

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { PlaceDetail } from "@/locations/components/PlaceDetail";
-import { useArea, useIsBoatNear } from "@/position/boat";
+import { useIsLocated } from "@/position/boat";
 import type { TidePlace } from "@/tides/hooks/useTidePlace";
 import { dotted } from "@/ui/phrases";
 
@@ -9,7 +9,7 @@ const SOURCE_WORDS = { saved: "Saved", followMe: "Follow Me", nearest: "Not save
 /** The line under a tide location's name. */
 export function TidePlaceDetail({ place }: { place: TidePlace }): ReactNode {
   const { source, station, hasNoTides } = place;
-  const hasPosition = useIsBoatNear(useArea());
+  const hasPosition = useIsLocated();
   const lead = dotted(
     SOURCE_WORDS[source],
     hasNoTides && "no station nearby",
