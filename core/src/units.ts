@@ -9,6 +9,7 @@ export type UnitOfHeight = (typeof HEIGHT_UNITS)[number];
 export type UnitOfTemp = (typeof TEMP_UNITS)[number];
 
 export const METERS_PER_NAUTICAL_MILE = 1852;
+export const KPH_PER_KNOT = METERS_PER_NAUTICAL_MILE / 1000;
 const METERS_PER_MILE = 1609.344;
 const METERS_PER_FOOT = 0.3048;
 

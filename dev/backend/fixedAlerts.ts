@@ -1,9 +1,9 @@
 import type { WeatherAlert } from "@fairlead/core/api/alerts";
-import { HOUR_MS, toIso } from "@fairlead/core/time/durations";
+import { HOUR_MS, hourStartMs, toIso } from "@fairlead/core/time/durations";
 
 /** Issued at the top of this hour, starting three hours on and ending fifteen hours on. */
 export function fixedAdvisory(nowMs: number): WeatherAlert {
-  const hourMs = nowMs - (nowMs % HOUR_MS);
+  const hourMs = hourStartMs(nowMs);
   return {
     id: "sample-advisory",
     event: "Small Craft Advisory",

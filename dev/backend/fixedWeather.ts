@@ -8,10 +8,10 @@ import { daySpan, localDates } from "@fairlead/core/time/zone";
 import { currentHour } from "@fairlead/core/weather/currentHour";
 import { summarizeHours } from "@fairlead/core/weather/summarize";
 import { stepsBetween } from "@/ui/chart/geometry";
+import { KPH_PER_KNOT } from "@fairlead/core/units";
 
 /** The wind holds steady through each day, from today on. Gusts are 7 kn more. */
 const DAILY_WIND_KN = [16, 20, 8, 10, 12, 19, 14];
-const KPH_PER_KNOT = 1.852;
 
 /** A week from the southwest. The pressure was 1015 mb until this hour, and is 1012 mb from it on. */
 export function fixedWeather(place: LatLon, zone: TimeZone, nowMs: number): WeatherSnapshot {

@@ -1,4 +1,4 @@
-import { HOUR_MS, toIso } from "@fairlead/core/time/durations";
+import { HOUR_MS, hourStartMs, toIso } from "@fairlead/core/time/durations";
 import { storeAlerts, storeZones, type Alert, type Zone } from "@fairlead/server/alerts/store";
 import type { ImportContext } from "@fairlead/server/context";
 
@@ -60,7 +60,7 @@ export async function keepSampleAlertsCurrent(context: ImportContext): Promise<v
 }
 
 function sampleAdvisory(nowMs: number): Alert {
-  const sentMs = Math.floor(nowMs / HOUR_MS) * HOUR_MS;
+  const sentMs = hourStartMs(nowMs);
   return {
     content: {
       id: MESSAGE_ID,

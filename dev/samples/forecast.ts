@@ -1,4 +1,4 @@
-import { HOUR_MS } from "@fairlead/core/time/durations";
+import { HOUR_MS, hourStartMs } from "@fairlead/core/time/durations";
 import type { ImportContext } from "@fairlead/server/context";
 import type { Grid } from "@fairlead/server/grib/grid";
 import type { RunField } from "@fairlead/server/weather/bands";
@@ -42,7 +42,7 @@ function isSpent({ source, issuedAt, layout }: Run, nowMs: number): boolean {
 }
 
 function sampleRun(kind: RunKind, grid: Grid, variables: VariableName[], nowMs: number): NewRun {
-  const issuedAtMs = Math.floor(nowMs / HOUR_MS) * HOUR_MS - AGE_WHEN_LOADED_MS;
+  const issuedAtMs = hourStartMs(nowMs) - AGE_WHEN_LOADED_MS;
   const stepHours = kind === "forecast" ? 3 : 6;
   const timesMs: number[] = [];
   for (let hour = FIRST_HOUR; hour <= LAST_HOUR; hour += stepHours) {

@@ -2,8 +2,8 @@
 import { DAY_MS } from "@fairlead/core/time/durations";
 import { windVector, type WindVector } from "@fairlead/core/weather/wind";
 import type { VariableName } from "@fairlead/server/weather/variables";
+import { KPH_PER_KNOT } from "@fairlead/core/units";
 
-const KPH_PER_KNOT = 1.852;
 const NEWPORT_LON = -71.3;
 const DRIFT_DEG_PER_DAY = 360 / 28;
 

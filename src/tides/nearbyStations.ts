@@ -1,4 +1,4 @@
-import type { Station, StationsAnswer } from "@fairlead/core/api/tides";
+import { SEA_REACH_KM, type Station, type StationsAnswer } from "@fairlead/core/api/tides";
 import { distanceM, nearestFirst, type LatLon } from "@fairlead/core/geo";
 import type { Answer } from "@/api/useAnswer";
 
@@ -10,9 +10,6 @@ const STORED_STATIONS = 100;
 
 /** What the server said of land, sea and stations holds about this far from where it was asked. */
 const ANSWER_HOLDS_M = 10_000;
-
-/** Farther from the last answer the phone cannot tell land from sea, and takes the sea's reach. */
-const SEA_REACH_M = 100_000;
 
 export function keepEarlierStations(
   fresh: StationsAnswer,
@@ -29,6 +26,7 @@ export function answersFor({ position }: Answer<StationsAnswer>, place: LatLon):
 }
 
 export function stationsInReach(answer: Answer<StationsAnswer>, place: LatLon): Station[] {
-  const reachM = answersFor(answer, place) ? answer.data.reachKm * 1000 : SEA_REACH_M;
-  return nearestFirst(answer.data.stations, place, reachM);
+  // Far from the last answer the phone cannot tell land from sea, and takes the sea's reach.
+  const reachKm = answersFor(answer, place) ? answer.data.reachKm : SEA_REACH_KM;
+  return nearestFirst(answer.data.stations, place, reachKm * 1000);
 }

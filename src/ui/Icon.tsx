@@ -29,7 +29,6 @@ const GLYPHS = {
   delete: { feather: "trash-2" },
   down: { feather: "arrow-down" },
   dropPin: { material: "map-marker-plus-outline" },
-  external: { feather: "external-link" },
   falling: { feather: "arrow-down-right" },
   fog: { material: "weather-fog" },
   forward: { feather: "chevron-right" },

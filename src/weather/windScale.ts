@@ -1,7 +1,5 @@
 import type { WeatherDay } from "@fairlead/core/api/weather";
-import { windIn, type UnitOfSpeed } from "@fairlead/core/units";
-
-const KPH_PER_KNOT = 1.852;
+import { KPH_PER_KNOT, windIn, type UnitOfSpeed } from "@fairlead/core/units";
 
 /** Gusts of 25 kn are about where small craft advisories start. */
 export const STRONG_GUST_KPH = 25 * KPH_PER_KNOT;

@@ -2,6 +2,9 @@ import { z } from "zod";
 import { dateSchema, instantSchema, latLonSchema } from "./common";
 import { timeZoneSchema } from "./timeZone";
 
+/** How far a station may be from a point at sea. The phone uses it too, when it is offline. */
+export const SEA_REACH_KM = 100;
+
 export const stationSchema = latLonSchema.extend({
   id: z.string(),
   name: z.string(),

@@ -13,6 +13,11 @@ export function isWithin(span: Span, timeMs: number): boolean {
   return timeMs >= span.startMs && timeMs < span.endMs;
 }
 
+/** The start of the UTC hour in progress. */
+export function hourStartMs(timeMs: number): number {
+  return Math.floor(timeMs / HOUR_MS) * HOUR_MS;
+}
+
 export function toIso(timeMs: number): string {
   return new Date(timeMs).toISOString();
 }

@@ -1,5 +1,5 @@
 import type { WeatherHour, WeatherSnapshot } from "../api/weather";
-import { HOUR_MS } from "../time/durations";
+import { HOUR_MS, hourStartMs } from "../time/durations";
 import { pressureTrend } from "./pressureTrend";
 
 /** The pressure trend looks back this far. */
@@ -19,6 +19,6 @@ export function currentHour(
 }
 
 function hourAt(hours: WeatherHour[], timeMs: number): WeatherHour | undefined {
-  const startMs = Math.floor(timeMs / HOUR_MS) * HOUR_MS;
+  const startMs = hourStartMs(timeMs);
   return hours.find((hour) => Date.parse(hour.time) === startMs);
 }

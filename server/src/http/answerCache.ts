@@ -1,4 +1,4 @@
-import { HOUR_MS, SECOND_MS } from "@fairlead/core/time/durations";
+import { HOUR_MS, hourStartMs, SECOND_MS } from "@fairlead/core/time/durations";
 import type { RequestHandler } from "express";
 import { LRUCache } from "lru-cache";
 import { createHash } from "node:crypto";
@@ -64,7 +64,7 @@ export function createAnswerCache(clock: () => number): AnswerCache {
 
 function pack({ body, expiresAtMs }: Answer<unknown>, nowMs: number): PackedAnswer {
   const plain = Buffer.from(JSON.stringify(body));
-  const hourEndMs = (Math.floor(nowMs / HOUR_MS) + 1) * HOUR_MS;
+  const hourEndMs = hourStartMs(nowMs) + HOUR_MS;
   return {
     plain,
     // A copy, because zlib's result is a slice that would keep its whole 16 KB buffer alive.

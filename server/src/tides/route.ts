@@ -1,4 +1,9 @@
-import type { Station, StationsAnswer, TidesAnswer } from "@fairlead/core/api/tides";
+import {
+  SEA_REACH_KM,
+  type Station,
+  type StationsAnswer,
+  type TidesAnswer,
+} from "@fairlead/core/api/tides";
 import { distanceM, type LatLon } from "@fairlead/core/geo";
 import { roundTo } from "@fairlead/core/numbers";
 import { tideDays } from "@fairlead/core/tides/days";
@@ -17,7 +22,6 @@ import type { StoredStation } from "./model";
 
 /** Short, so that an inland lake does not get the ocean's tide. */
 const LAND_REACH_KM = 25;
-const SEA_REACH_KM = 100;
 const LISTED_STATIONS = 25;
 
 const STATION_ID_ERROR = "must be one station's id, such as noaa/8452660";

@@ -1,6 +1,6 @@
 import type { WeatherDay, WeatherHour } from "@fairlead/core/api/weather";
 import { darkSpans } from "@fairlead/core/sky";
-import { HOUR_MS, isWithin } from "@fairlead/core/time/durations";
+import { HOUR_MS, hourStartMs, isWithin } from "@fairlead/core/time/durations";
 import { daySpan } from "@fairlead/core/time/zone";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -42,7 +42,7 @@ export function DayChart({ locationId, report, day }: Props): ReactNode {
   const width = useAppWidth() - AXIS_WIDTH - MARGIN;
 
   const span = daySpan(zone, day.date);
-  const startMs = isWithin(span, nowMs) ? nowMs - (nowMs % HOUR_MS) : span.startMs + MORNING_MS;
+  const startMs = isWithin(span, nowMs) ? hourStartMs(nowMs) : span.startMs + MORNING_MS;
   const cursor = useNewCursor(Date.parse(nearestHour(day, startMs).time));
   const xOf = linearScale([span.startMs, span.endMs], [0, width]);
   const timeOf = linearScale([AXIS_WIDTH, AXIS_WIDTH + width], [span.startMs, span.endMs]);
